@@ -1,0 +1,29 @@
+import type { SqlExecutor } from './connection';
+import { defineTable, deleteRowById, upsertRow } from './table';
+import { type Flight, flightSchema } from '../models/flight';
+
+export const FLIGHT_TABLE = defineTable<Flight>('flights', flightSchema.shape);
+
+export type FlightRow = Omit<Flight, 'success'> & { success: number | null };
+
+export function convertFlightRow(row: FlightRow): Flight {
+  return { ...row, success: row.success === null ? null : row.success === 1 };
+}
+
+export function saveFlight(executor: SqlExecutor, flight: Flight): Promise<void> {
+  return upsertRow(executor, FLIGHT_TABLE, flight);
+}
+
+export async function getFlight(executor: SqlExecutor, flightId: string): Promise<Flight | null> {
+  const row = await executor.getFirst<FlightRow>('SELECT * FROM flights WHERE id = ?', [flightId]);
+  return row && convertFlightRow(row);
+}
+
+/** Cascades to the flight's route. */
+export function deleteFlight(executor: SqlExecutor, flightId: string): Promise<void> {
+  return deleteRowById(executor, FLIGHT_TABLE, flightId);
+}
+
+export async function hasFlightInProgress(executor: SqlExecutor): Promise<boolean> {
+  return (await executor.getFirst("SELECT 1 FROM flights WHERE state <> 'Saved'")) !== null;
+}
