@@ -1,0 +1,17 @@
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { getUserMessage } from '../../models/errors';
+
+interface ErrorStateProps {
+  title?: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title = 'Could not load this', error, onRetry }: ErrorStateProps) {
+  return (
+    <EmptyState icon="alert-circle-outline" title={title} message={getUserMessage(error)}>
+      <Button label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}

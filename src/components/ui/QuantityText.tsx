@@ -1,0 +1,36 @@
+import { Fragment } from 'react';
+
+import { AppText, type AppTextProps } from './AppText';
+import type { TextVariant } from '../../theme/tokens';
+import type { QuantityPart } from '../../utils/quantityFormatter';
+
+interface QuantityTextProps extends AppTextProps {
+  parts: readonly QuantityPart[];
+  unitVariant?: TextVariant;
+}
+
+/** Large numbers with small units: "946 g", "2 lb 1.25 oz". */
+export function QuantityText({
+  parts,
+  variant = 'largeTitle',
+  unitVariant = 'detail',
+  ...props
+}: QuantityTextProps) {
+  return (
+    <AppText variant={variant} {...props}>
+      {parts.map(({ value, unit }, index) => (
+        <Fragment key={unit}>
+          {value}
+          {unit !== '' && (
+            <AppText variant={unitVariant} color="textSecondary" style={UNIT_STYLE}>
+              {index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}
+            </AppText>
+          )}
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}
+
+// On Android the line height of a nested span applies to the whole line, and would clip the number.
+const UNIT_STYLE = { lineHeight: undefined, letterSpacing: 0 };

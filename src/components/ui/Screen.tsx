@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { createStyleHook } from '../../theme/themeContext';
+import { spacing } from '../../theme/tokens';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Pinned at the bottom, above the keyboard and the inset. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A stack screen with a header and scrolling content. The navigator applies the top inset. */
+export function Screen({ footer, children, ...headerProps }: ScreenProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.lg}
+        keyboardShouldPersistTaps="handled"
+        style={styles.screen}
+        contentContainerStyle={[styles.content, { paddingBottom: spacing.md + (footer ? 0 : bottom) }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: spacing.md + bottom }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.ms, paddingHorizontal: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    backgroundColor: palette.background,
+  },
+}));

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import type { ColorName } from '../../theme/palettes';
+import { createStyleHook } from '../../theme/themeContext';
+import { BUTTON_HEIGHT, radii, spacing } from '../../theme/tokens';
+import type { ToastTone } from '../../utils/toast';
+
+const TONES: Record<ToastTone, { icon: IconName; color: ColorName }> = {
+  success: { icon: 'check-circle', color: 'success' },
+  info: { icon: 'information', color: 'accentText' },
+  error: { icon: 'alert-circle', color: 'error' },
+  under: { icon: 'arrow-down-circle', color: 'bandUnder' },
+  in: { icon: 'check-circle', color: 'bandIn' },
+  over: { icon: 'arrow-up-circle', color: 'bandOver' },
+};
+
+function ToastCard({ text1, text2, props, isVisible, hide }: ToastConfigParams<{ tone: ToastTone }>) {
+  const styles = useStyles();
+  const { icon, color } = TONES[props.tone];
+  return (
+    <Touchable
+      role="alert"
+      testID="toast"
+      aria-hidden={!isVisible}
+      onPress={() => hide()}
+      style={styles.card}
+    >
+      <Icon name={icon} size={28} color={color} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{text1}</AppText>
+        {text2 ? (
+          <AppText variant="detail" color="textSecondary">
+            {text2}
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { app: (parameters) => <ToastCard {...parameters} /> };
+
+export function ToastHost() {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+}
+
+const useStyles = createStyleHook((palette) => ({
+  card: {
+    alignSelf: 'stretch',
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    marginHorizontal: spacing.md,
+    padding: spacing.ms,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.isDark ? palette.surfaceRaised : palette.surfaceCard,
+    boxShadow: `0 6px 20px ${palette.scrim}`,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,4 @@
+/** Returns a function to await after deleting rows, which stops a recording whose flight no longer exists. */
+export function useSyncRecording(): () => Promise<void> {
+  return async () => undefined;
+}

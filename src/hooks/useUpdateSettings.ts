@@ -1,0 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useAppContext } from './useAppContext';
+import type { Settings } from '../models/settings';
+import { updateSettings } from '../stores/settingsStore';
+
+export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+  const { database } = useAppContext();
+  return useMutation({ mutationFn: (changes: Partial<Settings>) => updateSettings(database, changes) })
+    .mutate;
+}
