@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { BirdAvatar } from './BirdAvatar';
+import type { Bird } from '../../models/bird';
+import { spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../ui/AppText';
+
+export function BirdProfile({ bird }: { bird: Bird }) {
+  return (
+    <View style={styles.profile}>
+      <BirdAvatar photoUri={bird.photoUri} size={76} />
+      <View style={styles.text}>
+        <AppText role="heading" variant={bird.name.length > 16 ? 'title' : 'largeTitle'}>
+          {bird.name}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {joinDetails([bird.species, bird.sex === 'Unknown' ? 'Sex unknown' : bird.sex, bird.hatchYear])}
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          {joinDetails([bird.status, bird.trainingStage, bird.ringId && `Ring ${bird.ringId}`])}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,3 @@
+export function WeatherSection() {
+  return null;
+}

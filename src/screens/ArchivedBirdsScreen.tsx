@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function ArchivedBirdsScreen() {
+  return <Screen title="ArchivedBirds">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function EntryDetailScreen() {
+  return <Screen title="EntryDetail">{null}</Screen>;
+}

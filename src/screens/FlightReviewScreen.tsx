@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function FlightReviewScreen() {
+  return <Screen title="FlightReview">{null}</Screen>;
+}

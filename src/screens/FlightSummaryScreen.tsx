@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function FlightSummaryScreen() {
+  return <Screen title="FlightSummary">{null}</Screen>;
+}

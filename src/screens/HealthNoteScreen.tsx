@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function HealthNoteScreen() {
+  return <Screen title="HealthNote">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function ImportWeightsScreen() {
+  return <Screen title="ImportWeights">{null}</Screen>;
+}

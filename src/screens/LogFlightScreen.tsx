@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function LogFlightScreen() {
+  return <Screen title="LogFlight">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components/ui/Screen';
+
+export function LogWeightScreen() {
+  return <Screen title="LogWeight">{null}</Screen>;
+}
