@@ -1,0 +1,13 @@
+import type { Flight } from '../flight';
+import type { HealthNote } from '../healthNote';
+import type { WeightLog } from '../weightLog';
+
+export type Entry =
+  | { kind: 'flight'; record: Flight }
+  | { kind: 'weight'; record: WeightLog }
+  | { kind: 'health'; record: HealthNote };
+
+export function getEntryTime({ kind, record }: Entry): number {
+  if (kind === 'flight') return record.startedAt;
+  return kind === 'weight' ? record.loggedAt : record.notedAt;
+}
