@@ -1,3 +1,13 @@
+import { ImportRows } from './ImportRows';
+import { Card } from '../ui/Card';
+import { Section } from '../ui/Section';
+
 export function ImportExportSection() {
-  return null;
+  return (
+    <Section title="Import">
+      <Card isList>
+        <ImportRows />
+      </Card>
+    </Section>
+  );
 }
