@@ -27,3 +27,12 @@ export function deleteFlight(executor: SqlExecutor, flightId: string): Promise<v
 export async function hasFlightInProgress(executor: SqlExecutor): Promise<boolean> {
   return (await executor.getFirst("SELECT 1 FROM flights WHERE state <> 'Saved'")) !== null;
 }
+
+/** Returns the quarry of the last `flightCount` flights that name one, newest first and with repeats. */
+export async function listRecentQuarryTypes(executor: SqlExecutor, flightCount: number): Promise<string[]> {
+  const rows = await executor.getAll<{ quarryType: string }>(
+    'SELECT quarryType FROM flights WHERE quarryType IS NOT NULL ORDER BY startedAt DESC LIMIT ?',
+    [flightCount],
+  );
+  return rows.map((row) => row.quarryType);
+}

@@ -1,7 +1,8 @@
 import type { Coordinate } from '../models/geometry';
 
 export interface RouteMapProps {
+  /** Holds at least one point. */
   segments: readonly (readonly Coordinate[])[];
-  /** A live map follows the last point; a static one fits the route and marks both ends. */
+  /** A live map marks the last point as the current position; a static one marks it as the end. */
   isLive: boolean;
 }

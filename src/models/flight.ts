@@ -40,3 +40,29 @@ export const routePointSchema = z.object({
 
 export type Flight = z.infer<typeof flightSchema>;
 export type RoutePoint = z.infer<typeof routePointSchema>;
+
+export type FlightWeather = Pick<
+  Flight,
+  'weatherTempC' | 'weatherWindKph' | 'weatherWindDir' | 'weatherCondition' | 'weatherHumidity'
+>;
+
+/** Returns a flight with no duration, distance or details. */
+export function createEmptyFlight(fields: Pick<Flight, 'id' | 'birdId' | 'startedAt' | 'source'>): Flight {
+  return {
+    ...fields,
+    endedAt: fields.startedAt,
+    durationSec: 0,
+    distanceM: 0,
+    weatherTempC: null,
+    weatherWindKph: null,
+    weatherWindDir: null,
+    weatherCondition: null,
+    weatherHumidity: null,
+    weatherSource: 'None',
+    quarryType: null,
+    success: null,
+    notes: null,
+    state: 'Saved',
+    updatedAt: fields.startedAt,
+  };
+}

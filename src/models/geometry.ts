@@ -25,3 +25,31 @@ export function getRouteDistanceM(points: readonly (Coordinate & { segmentIndex:
     return distanceM + getHaversineDistanceM(previous, point);
   }, 0);
 }
+
+export interface Offset {
+  eastM: number;
+  northM: number;
+}
+
+const METRES_PER_DEGREE = convertToRadians(1) * EARTH_RADIUS_M;
+
+/** Maps any longitude, or difference of longitudes, into -180 to 180. */
+function wrapLongitude(degrees: number): number {
+  return degrees - 360 * Math.round(degrees / 360);
+}
+
+/** An equirectangular projection, which is accurate over the few kilometres of a route. */
+export function getOffset(origin: Coordinate, point: Coordinate): Offset {
+  return {
+    eastM: wrapLongitude(point.lon - origin.lon) * METRES_PER_DEGREE * Math.cos(convertToRadians(origin.lat)),
+    northM: (point.lat - origin.lat) * METRES_PER_DEGREE,
+  };
+}
+
+/** The inverse of `getOffset`. */
+export function applyOffset(origin: Coordinate, { eastM, northM }: Offset): Coordinate {
+  return {
+    lat: origin.lat + northM / METRES_PER_DEGREE,
+    lon: wrapLongitude(origin.lon + eastM / (METRES_PER_DEGREE * Math.cos(convertToRadians(origin.lat)))),
+  };
+}
