@@ -1,12 +1,19 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, timestampSchema, weightGSchema } from './recordFields';
+import {
+  createTextSchema,
+  idSchema,
+  pastTimestampSchema,
+  timestampSchema,
+  weightGSchema,
+} from './recordFields';
 
 export const SEXES = ['Male', 'Female', 'Unknown'] as const;
 export const TRAINING_STAGES = ['Beginner', 'Intermediate', 'Advanced'] as const;
 export const BIRD_STATUSES = ['Active', 'Training', 'Hunting'] as const;
 export const ARCHIVE_REASONS = ['Released', 'Transferred', 'Lost', 'Dead', 'Retired'] as const;
-export const MIN_HATCH_YEAR = 1950;
+const MIN_HATCH_YEAR = 1950;
+export const HATCH_YEAR_MESSAGE = `Enter a year from ${MIN_HATCH_YEAR} to this year.`;
 
 export const PHOTO_DIRECTORY = 'photos';
 const PHOTO_PATH_PATTERN = /^photos\/[\w-]{1,80}\.jpg$/;
@@ -28,10 +35,7 @@ export const birdFields = {
   id: idSchema,
   name: createTextSchema(40).min(1, 'Enter a name.'),
   species: createTextSchema(60).min(1, 'Enter a species.'),
-  hatchYear: z
-    .int('Enter a four-digit year.')
-    .min(MIN_HATCH_YEAR, `Enter a year from ${MIN_HATCH_YEAR} to this year.`)
-    .nullable(),
+  hatchYear: z.int().min(MIN_HATCH_YEAR, HATCH_YEAR_MESSAGE).nullable(),
   ringId: createTextSchema(30).nullable(),
   sex: z.enum(SEXES),
   trainingStage: z.enum(TRAINING_STAGES),
@@ -53,6 +57,11 @@ export const birdSchema = z
     path: ['archivedAt'],
     message: 'An archived bird needs both a reason and a date.',
   });
+
+export const archiveFormSchema = z.object({
+  archiveReason: z.enum(ARCHIVE_REASONS, 'Choose a reason.'),
+  archivedAt: pastTimestampSchema,
+});
 
 export type Bird = z.infer<typeof birdSchema>;
 export type ArchiveReason = (typeof ARCHIVE_REASONS)[number];

@@ -13,6 +13,9 @@ import {
 export const CASTINGS = ['Normal', 'Abnormal', 'None'] as const;
 export const MUTES = ['Normal', 'Green', 'Watery', 'Bloody'] as const;
 
+/** For this long, a weigh-in is the one that a feed, a feed plan or a flight belongs to. */
+export const RECENT_WEIGH_IN_MS = 12 * 60 * 60 * 1000;
+
 /** The label of response N is at index N - 1. */
 export const RESPONSE_LABELS = ['Ignores the fist', 'Slow', 'Steady', 'Keen', 'Instant'] as const;
 

@@ -8,6 +8,7 @@ import {
   roundToDecimals,
   splitPoundsAndOunces,
 } from '../models/units';
+import type { WeightLog } from '../models/weightLog';
 
 /** A number and its unit, which screens set in different sizes. */
 export interface QuantityPart {
@@ -89,6 +90,9 @@ export function createQuantityFormatter(locale: DeviceLocale, settings: UnitSett
     formatDecimal,
     getAmountPart,
     formatAmount,
+    /** "70 g Quail", or whichever of the two is known. */
+    formatFeed: ({ feedG, foodType }: Pick<WeightLog, 'feedG' | 'foodType'>) =>
+      `${feedG === null ? '' : formatAmount(feedG)} ${foodType ?? ''}`.trim(),
     getWeightParts,
     formatWeight,
     formatWeightTick,

@@ -5,16 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createStyleHook } from '../../theme/themeContext';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Pinned at the bottom, above the keyboard and the inset. */
   footer?: ReactNode;
+  /** Sets the footer on a card surface, for a keypad or a control panel. */
+  isFooterRaised?: boolean;
   children: ReactNode;
 }
 
 /** A stack screen with a header and scrolling content. The navigator applies the top inset. */
-export function Screen({ footer, children, ...headerProps }: ScreenProps) {
+export function Screen({ footer, isFooterRaised, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -33,7 +35,11 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps) {
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: spacing.md + bottom }]}
+            style={[
+              styles.footer,
+              isFooterRaised && styles.raisedFooter,
+              { paddingBottom: spacing.md + bottom },
+            ]}
           >
             {footer}
           </View>
@@ -51,5 +57,12 @@ const useStyles = createStyleHook((palette) => ({
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
     backgroundColor: palette.background,
+  },
+  raisedFooter: {
+    paddingHorizontal: spacing.ms,
+    paddingTop: spacing.ms,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: palette.surfaceCard,
   },
 }));

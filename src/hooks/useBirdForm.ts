@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useAppContext } from './useAppContext';
+import { useFormSubmit } from './useFormSubmit';
+import { useWeightCodecs } from './useWeightCodecs';
+import type { PhotoSource } from '../device/photoPicker';
+import type { Bird } from '../models/bird';
+import { type BirdFormInput, createBirdFormSchema, getBirdFormInput } from '../models/birdForm';
+import { pickBirdPhoto } from '../services/birdPhoto';
+import { saveBirdProfile } from '../services/birds';
+
+/** `bird` is null for a new bird. `draft` restores the contents of an interrupted form. */
+export function useBirdForm(bird: Bird | null, draft: BirdFormInput | undefined) {
+  const context = useAppContext();
+  const { weightCodec } = useWeightCodecs();
+  const [birdId] = useState(() => bird?.id ?? context.system.createId());
+  const form = useForm({
+    resolver: zodResolver(createBirdFormSchema(weightCodec, bird)),
+    defaultValues: getBirdFormInput(weightCodec, bird),
+  });
+  const submission = useFormSubmit({ form, save: (values) => saveBirdProfile(context, birdId, values) });
+
+  useEffect(() => {
+    if (draft) form.reset(draft, { keepDefaultValues: true });
+  }, [form, draft]);
+
+  const photoPick = useMutation({
+    mutationFn: (source: PhotoSource) =>
+      pickBirdPhoto(context, source, { birdId: bird?.id, draft: form.getValues() }),
+    onSuccess(result) {
+      if (result.status === 'picked') form.setValue('photoBase64', result.base64, { shouldDirty: true });
+    },
+  });
+
+  function removePhoto() {
+    form.setValue('photoUri', null, { shouldDirty: true });
+    form.setValue('photoBase64', null, { shouldDirty: true });
+  }
+
+  return {
+    birdId,
+    form,
+    ...submission,
+    pickPhoto: photoPick.mutate,
+    removePhoto,
+    isPhotoDenied: photoPick.data?.status === 'denied',
+  };
+}
+
+export type BirdFormState = ReturnType<typeof useBirdForm>;

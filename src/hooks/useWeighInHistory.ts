@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAppContext } from './useAppContext';
+import { loadWeighInHistory, type WeighInHistory, type WeighInKey } from '../services/weighInHistory';
+import { showErrorToast } from '../utils/toast';
+
+/** Undefined while loading. A failed read is a toast, so that the form stays usable. */
+export function useWeighInHistory({ id, birdId, loggedAt }: WeighInKey): WeighInHistory | undefined {
+  const { database } = useAppContext();
+  const { data, error } = useQuery({
+    queryKey: ['weighInHistory', id, birdId, loggedAt],
+    queryFn: () => loadWeighInHistory(database, { id, birdId, loggedAt }),
+  });
+  useEffect(() => {
+    if (error) showErrorToast(error);
+  }, [error]);
+  return data;
+}

@@ -1,0 +1,11 @@
+import { useFormatter } from './useFormatter';
+import { createWeightCodec } from '../models/quantityCodec';
+import type { WeightCodecs } from '../models/weightLogForm';
+
+export function useWeightCodecs(): WeightCodecs {
+  const { weightUnit, scalarWeightUnit, locale } = useFormatter();
+  return {
+    weightCodec: createWeightCodec(weightUnit, locale.decimalSeparator),
+    feedCodec: createWeightCodec(scalarWeightUnit, locale.decimalSeparator),
+  };
+}
