@@ -57,3 +57,7 @@ export async function pickFile(
   await pressButton(page, buttonName);
   await (await fileChooser).setFiles({ ...file, mimeType: 'application/octet-stream' });
 }
+
+export async function pressKeypadDigits(page: Page, digits: string): Promise<void> {
+  for (const digit of digits) await pressButton(page, digit);
+}

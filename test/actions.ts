@@ -60,3 +60,8 @@ export async function returnToForeground(): Promise<void> {
   });
   await flushUpdates();
 }
+
+/** Types on the weight keypad, with a point for the decimal separator. */
+export async function pressKeypadKeys(keys: string): Promise<void> {
+  for (const key of keys) await pressButton(key === '.' ? 'Decimal separator' : key);
+}

@@ -5,6 +5,7 @@ import { lazy, useState } from 'react';
 import { ScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './routes';
+import { BirdDraftHost } from '../components/birds/BirdDraftHost';
 import { RecordingHost } from '../components/flights/RecordingHost';
 import { ReminderHost } from '../components/reminders/ReminderHost';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -73,6 +74,7 @@ export function RootNavigator() {
       </Stack.Navigator>
       {isReady && (
         <>
+          <BirdDraftHost />
           <RecordingHost />
           <ReminderHost />
         </>

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { BirdFormInput } from '../models/birdForm';
+
 export type TabParamList = {
   Dashboard: undefined;
   Journal: undefined;
@@ -12,8 +14,8 @@ type BirdParams = { birdId?: string } | undefined;
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** Edits the bird with `birdId`, or adds one. */
-  BirdForm: { birdId?: string } | undefined;
+  /** Edits the bird with `birdId`, or adds one. `draft` restores an interrupted form. */
+  BirdForm: { birdId?: string; draft?: BirdFormInput } | undefined;
   BirdDetail: { birdId: string };
   ArchivedBirds: undefined;
   LogWeight: BirdParams;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ArchivedBanner } from '../components/birds/ArchivedBanner';
 import { BirdProfile } from '../components/birds/BirdProfile';
 import { BirdRecordsButton } from '../components/exports/BirdRecordsButton';
 import { BirdFlightsTab } from '../components/flights/BirdFlightsTab';
@@ -63,7 +64,7 @@ export function BirdDetailScreen({ navigation, route }: ScreenProps<'BirdDetail'
               />
             </>
           }
-          footer={bird.archivedAt === null && shortcuts}
+          footer={bird.archivedAt === null ? shortcuts : <ArchivedBanner bird={bird} />}
         >
           <BirdProfile bird={bird} />
           <SegmentedControl
