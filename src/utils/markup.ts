@@ -15,3 +15,21 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 export function escapeMarkup(text: string): string {
   return text.replace(NON_XML_PATTERN, '').replace(/[&<>"']/g, (character) => ENTITIES[character] ?? '');
 }
+
+/** Markup that is already escaped. Only `html` and constants create it. */
+export interface Html {
+  readonly markup: string;
+}
+
+type HtmlValue = Html | readonly Html[] | string | number | null | false;
+
+function formatHtmlValue(value: HtmlValue | undefined): string {
+  if (value === undefined || value === null || value === false) return '';
+  if (typeof value !== 'object') return escapeMarkup(String(value));
+  return 'markup' in value ? value.markup : value.map(formatHtmlValue).join('');
+}
+
+/** A template tag that escapes every string value. Null and false render nothing. */
+export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
+  return { markup: literals.map((literal, index) => literal + formatHtmlValue(values[index])).join('') };
+}

@@ -1,4 +1,4 @@
-import { useExportGpx } from '../../hooks/useExportGpx';
+import { useExportGpx } from '../../hooks/exports/useExportGpx';
 import type { Flight } from '../../models/flight';
 import { Button } from '../ui/Button';
 

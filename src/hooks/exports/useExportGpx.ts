@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import type { FileType } from '../device/sharing';
-import type { Flight } from '../models/flight';
-import { exportGpx } from '../services/gpx/exportGpx';
+import type { FileType } from '../../device/sharing';
+import type { Flight } from '../../models/flight';
+import { exportGpx } from '../../services/gpx/exportGpx';
+import { useAppContext } from '../useAppContext';
 
 const GPX_FILE_TYPE: FileType = { mimeType: 'application/gpx+xml', uti: 'com.topografix.gpx' };
 

@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { GpxTrack } from '../../models/gpxTrack';
+import { assertNoFlightInProgress } from '../../services/bulkJob';
+import { readGpxFile } from '../../services/gpx/readGpxFile';
+import { useAppContext } from '../useAppContext';
+
+export interface GpxFile {
+  name: string;
+  track: GpxTrack;
+}
+
+/** Picks and reads a GPX file. `gpxFile` is null until one has been read. */
+export function useGpxFile() {
+  const { database, files } = useAppContext();
+  const [progress, setProgress] = useState<number | null>(null);
+  const mutation = useMutation({
+    async mutationFn(): Promise<GpxFile | null> {
+      // Checked before the picker opens, so that a completed form is not refused.
+      await assertNoFlightInProgress(database);
+      const file = await files.pickFile();
+      return file && { name: file.name, track: await readGpxFile(file, setProgress) };
+    },
+    onSettled: () => setProgress(null),
+    meta: { hasInlineError: true },
+  });
+  const { data: gpxFile = null, isPending, error } = mutation;
+  return { gpxFile, pickFile: () => mutation.mutate(), isPending, progress, error };
+}

@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { ExportedFile } from '../../device/files';
+import type { FileType } from '../../device/sharing';
+import type { Bird } from '../../models/bird';
+import { useAppContext } from '../useAppContext';
+import { useFormatter } from '../useFormatter';
+
+/** Without `bird`, the export covers every bird. */
+export type ExportRequest = { format: 'workbook' | 'csv'; bird?: Bird } | { format: 'vetReport'; bird: Bird };
+export type ExportFormat = ExportRequest['format'];
+
+const FILE_TYPES: Record<ExportFormat, FileType> = {
+  vetReport: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
+  workbook: {
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    uti: 'org.openxmlformats.spreadsheetml.sheet',
+  },
+  csv: { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },
+};
+
+/** Writes an export and opens the share sheet. `onShared` is called when the share sheet has closed. */
+export function useRecordsExport(onShared?: () => void) {
+  const context = useAppContext();
+  const formatter = useFormatter();
+  const [progress, setProgress] = useState(0);
+
+  // The exporters are imported on demand, so that their libraries are not evaluated at launch.
+  async function writeFile(request: ExportRequest): Promise<ExportedFile> {
+    const options = { units: formatter, bird: request.bird, onProgress: setProgress };
+    switch (request.format) {
+      case 'workbook': {
+        const { exportWorkbook } = await import('../../services/exports/exportWorkbook');
+        return exportWorkbook(context, options);
+      }
+      case 'csv': {
+        const { exportWeightsCsv } = await import('../../services/exports/exportWeightsCsv');
+        return exportWeightsCsv(context, options);
+      }
+      case 'vetReport': {
+        const { exportVetReport } = await import('../../services/exports/vetReport/exportVetReport');
+        return exportVetReport(context, request.bird, formatter);
+      }
+    }
+  }
+
+  const mutation = useMutation({
+    async mutationFn(request: ExportRequest) {
+      setProgress(0);
+      const file = await writeFile(request);
+      setProgress(1);
+      await context.sharing.shareFile(file, FILE_TYPES[request.format]);
+    },
+    onSuccess: onShared,
+    meta: { hasInlineError: true },
+  });
+
+  return {
+    startExport: mutation.mutate,
+    isPending: mutation.isPending,
+    /** The running export, or the last one. */
+    request: mutation.variables,
+    progress,
+    error: mutation.error,
+  };
+}
+
+export type RecordsExport = ReturnType<typeof useRecordsExport>;

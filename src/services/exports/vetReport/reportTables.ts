@@ -1,0 +1,103 @@
+import { type Band, getBandDeviation } from '../../../models/band';
+import type { HealthNote } from '../../../models/healthNote';
+import { getResponseLabel, type WeightLog } from '../../../models/weightLog';
+import type { Formatter } from '../../../utils/formatter';
+import { html, type Html } from '../../../utils/markup';
+
+/** A longer note may continue on the next page instead of leaving a gap on this one. */
+const MAX_UNBROKEN_NOTE_LENGTH = 600;
+
+function renderUserText(text: string | null): Html {
+  return html`<span class="user-text">${text}</span>`;
+}
+
+function renderObservation(observation: string | null, isAbnormal: boolean): Html {
+  return html`<td class="nowrap ${isAbnormal && 'abnormal'}">${observation}</td>`;
+}
+
+function getBreakClass(note: string | null): string | false {
+  return note !== null && note.length > MAX_UNBROKEN_NOTE_LENGTH && 'long';
+}
+
+export function renderBandDeviation(weightG: number, band: Band, formatter: Formatter): Html {
+  const deviation = getBandDeviation(weightG, band);
+  return html`<span class="nowrap ${deviation.status}">${formatter.formatBandDeviation(deviation)}</span>`;
+}
+
+function renderWeightLog(log: WeightLog, band: Band | null, formatter: Formatter): Html {
+  const { loggedAt, weightG, feedG, foodType, note, response, casting, mutes } = log;
+  const noteRow = html`
+    <tr class="note">
+      <td></td>
+      <td class="fill secondary" colspan="${band ? 7 : 6}">${renderUserText(note)}</td>
+    </tr>
+  `;
+  return html`
+    <tbody class="${getBreakClass(note)}">
+      <tr>
+        <td class="nowrap">
+          ${formatter.formatDate(loggedAt)} <span class="secondary">${formatter.formatTime(loggedAt)}</span>
+        </td>
+        <td class="number"><b>${formatter.formatWeight(weightG)}</b></td>
+        ${band && html`<td>${renderBandDeviation(weightG, band, formatter)}</td>`}
+        <td class="number">${feedG !== null && formatter.formatAmount(feedG)}</td>
+        <td class="fill">${renderUserText(foodType)}</td>
+        <td>${response !== null && getResponseLabel(response)}</td>
+        ${renderObservation(casting, casting === 'Abnormal')} ${renderObservation(mutes, mutes !== 'Normal')}
+      </tr>
+      ${note !== null && noteRow}
+    </tbody>
+  `;
+}
+
+export function renderWeightTable(weightLogs: WeightLog[], band: Band | null, formatter: Formatter): Html {
+  return html`
+    <table>
+      <thead>
+        <tr>
+          <th>Date</th>
+          <th class="number">Weight</th>
+          ${band && html`<th>Band</th>`}
+          <th class="number">Feed</th>
+          <th>Food</th>
+          <th>Response</th>
+          <th>Casting</th>
+          <th>Mutes</th>
+        </tr>
+      </thead>
+      ${weightLogs.map((weightLog) => renderWeightLog(weightLog, band, formatter))}
+    </table>
+  `;
+}
+
+function renderHealthNote(healthNote: HealthNote, formatter: Formatter): Html {
+  const { notedAt, plumage, moltStage, wellness, notes } = healthNote;
+  return html`
+    <tbody class="${getBreakClass(notes)}">
+      <tr>
+        <td class="nowrap">${formatter.formatDate(notedAt)}</td>
+        ${renderObservation(`${wellness} of 5`, wellness <= 2)}
+        ${renderObservation(plumage, plumage !== 'Good')}
+        <td>${moltStage}</td>
+        <td class="fill">${renderUserText(notes)}</td>
+      </tr>
+    </tbody>
+  `;
+}
+
+export function renderHealthTable(healthNotes: HealthNote[], formatter: Formatter): Html {
+  return html`
+    <table>
+      <thead>
+        <tr>
+          <th>Date</th>
+          <th>Wellness</th>
+          <th>Plumage</th>
+          <th>Molt</th>
+          <th style="width: 55%">Notes</th>
+        </tr>
+      </thead>
+      ${healthNotes.map((healthNote) => renderHealthNote(healthNote, formatter))}
+    </table>
+  `;
+}

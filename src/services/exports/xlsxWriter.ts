@@ -1,0 +1,108 @@
+import { Zip, ZipDeflate } from 'fflate';
+
+import type { CellType, CellValue, ColumnFormat } from './exportColumns';
+import {
+  createPackageParts,
+  formatSharedString,
+  formatSheetEnd,
+  formatSheetStart,
+  getCellAddress,
+  getSheetPath,
+  SHARED_STRINGS_END,
+  SHARED_STRINGS_PATH,
+  SHARED_STRINGS_START,
+  STYLE_INDEXES,
+} from './xlsxParts';
+import type { FileWriter } from '../../device/files';
+import { createProgressReporter } from '../bulkJob';
+
+const DAY_MS = 86_400_000;
+const MINUTES_PER_DAY = 1440;
+/** Day 0 of a spreadsheet's serial dates. */
+const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+const SHARED_STRING_PAGE_SIZE = 500;
+
+/** A spreadsheet has no time zones, so a date or time is stored as it reads on the local clock. */
+function convertToCellNumber(value: number, type: CellType): number {
+  if (type !== 'date' && type !== 'time') return value;
+  const date = new Date(value);
+  if (type === 'time') return (date.getHours() * 60 + date.getMinutes()) / MINUTES_PER_DAY;
+  return (Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) - SERIAL_EPOCH) / DAY_MS;
+}
+
+/**
+ * Streams a workbook to `writer`, one sheet after another, keeping only its distinct strings in memory.
+ * write-excel-file builds a workbook in one call, which blocks the screen for seconds at 20,000 rows.
+ */
+export function createXlsxWriter(writer: FileWriter) {
+  const encoder = new TextEncoder();
+  const sheetNames: string[] = [];
+  const stringIndexes = new Map<string, number>();
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    writer.writeBytes(bytes);
+  });
+
+  function openPart(path: string) {
+    const part = new ZipDeflate(path, { level: 1 });
+    zip.add(part);
+    return {
+      write: (xml: string) => part.push(encoder.encode(xml)),
+      end: (xml: string) => part.push(encoder.encode(xml), true),
+    };
+  }
+
+  function formatCell(value: CellValue, type: CellType, styleIndex: number, address: string): string {
+    if (value === null) return '';
+    if (typeof value === 'number') {
+      return `<c r="${address}" s="${styleIndex}"><v>${convertToCellNumber(value, type)}</v></c>`;
+    }
+    if (!stringIndexes.has(value)) stringIndexes.set(value, stringIndexes.size);
+    return `<c r="${address}" s="${styleIndex}" t="s"><v>${stringIndexes.get(value)}</v></c>`;
+  }
+
+  /** Writes the header row, and then the rows that `writeContent` passes to its argument. */
+  async function writeSheet(
+    name: string,
+    columns: readonly ColumnFormat[],
+    writeContent: (writeRows: (rows: CellValue[][]) => void) => Promise<void> | void,
+  ): Promise<void> {
+    const part = openPart(getSheetPath(sheetNames.length));
+    sheetNames.push(name);
+    let rowNumber = 0;
+
+    function formatRow(row: CellValue[]): string {
+      rowNumber += 1;
+      const cells = columns.map(({ type }, index) => {
+        const styleIndex = STYLE_INDEXES[rowNumber === 1 ? 'header' : type];
+        return formatCell(row[index] ?? null, type, styleIndex, getCellAddress(index, rowNumber));
+      });
+      return `<row r="${rowNumber}">${cells.join('')}</row>`;
+    }
+
+    part.write(formatSheetStart(columns) + formatRow(columns.map(({ header }) => header)));
+    await writeContent((rows) => part.write(rows.map(formatRow).join('')));
+    part.end(formatSheetEnd(columns.length, rowNumber));
+  }
+
+  async function writeSharedStrings(): Promise<void> {
+    const reportProgress = createProgressReporter();
+    const strings = Array.from(stringIndexes.keys());
+    const part = openPart(SHARED_STRINGS_PATH);
+    part.write(SHARED_STRINGS_START);
+    for (let start = 0; start < strings.length; start += SHARED_STRING_PAGE_SIZE) {
+      const page = strings.slice(start, start + SHARED_STRING_PAGE_SIZE);
+      part.write(page.map(formatSharedString).join(''));
+      await reportProgress(start / strings.length);
+    }
+    part.end(SHARED_STRINGS_END);
+  }
+
+  async function finishWorkbook(): Promise<void> {
+    await writeSharedStrings();
+    for (const [path, xml] of Object.entries(createPackageParts(sheetNames))) openPart(path).end(xml);
+    zip.end();
+  }
+
+  return { writeSheet, finishWorkbook };
+}
