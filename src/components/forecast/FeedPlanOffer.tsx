@@ -1,14 +1,47 @@
+import { describePlan, LIMIT_TEXTS } from './forecastText';
+import { useForecastRecords } from '../../hooks/useForecast';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import { getBand } from '../../models/band';
 import type { Bird } from '../../models/bird';
-import type { WeightLog } from '../../models/weightLog';
+import { getUserMessage } from '../../models/errors';
+import { type IdentifiedWeighIn, planFeedForWeighIn } from '../../models/forecast/forecast';
+import { Banner } from '../ui/Banner';
+import { Chip } from '../ui/Chip';
+import { ENTRY_ICONS } from '../ui/Icon';
 
 interface FeedPlanOfferProps {
   bird: Bird;
   /** The weigh-in that the feed belongs to, which may not be saved yet. Its feedG is what is already logged. */
-  weighIn: Pick<WeightLog, 'id' | 'loggedAt' | 'weightG' | 'feedG'>;
+  weighIn: IdentifiedWeighIn;
   /** Receives the amount still to feed. */
   onAccept: (amountG: number) => void;
 }
 
-export function FeedPlanOffer(_props: FeedPlanOfferProps) {
-  return null;
+/** Renders nothing when there is no plan. */
+export function FeedPlanOffer({ bird, weighIn, onAccept }: FeedPlanOfferProps) {
+  const formatter = useFormatter();
+  const now = useNow();
+  const { data: records, error } = useForecastRecords(bird.id);
+  if (error)
+    return <Banner tone="error" title="Could not load the feed plan" message={getUserMessage(error)} />;
+
+  const plan = records && planFeedForWeighIn(records, weighIn, getBand(bird), now);
+  if (!plan) return null;
+  const { title, detail } = describePlan(plan, weighIn, formatter);
+  return (
+    <Banner
+      icon={ENTRY_ICONS.feed}
+      title={title}
+      message={plan.limit ? `${detail} ${LIMIT_TEXTS[plan.limit]}` : detail}
+    >
+      {plan.advice === 'feed' && (
+        <Chip
+          isEmphasized
+          label={`Use ${formatter.formatAmount(plan.remainingG)}`}
+          onPress={() => onAccept(plan.remainingG)}
+        />
+      )}
+    </Banner>
+  );
 }
