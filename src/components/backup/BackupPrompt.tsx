@@ -1,3 +1,27 @@
+import { useState } from 'react';
+
+import { BackupSheet } from './BackupSheet';
+import { useBackupPrompt } from '../../hooks/useBackup';
+import { BACKUP_PROMPT_DAYS } from '../../services/backup/backupStatus';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
 export function BackupPrompt() {
-  return null;
+  const { isDue, dismiss } = useBackupPrompt();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      {isDue && (
+        <Banner
+          icon="content-save-alert-outline"
+          title="Time for a backup"
+          message={`Some entries have gone ${BACKUP_PROMPT_DAYS} days without one.`}
+          onDismiss={dismiss}
+        >
+          <Button isCompact variant="secondary" label="Back up now" onPress={() => setIsSheetOpen(true)} />
+        </Banner>
+      )}
+      {isSheetOpen && <BackupSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
 }

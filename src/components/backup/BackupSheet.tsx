@@ -1,0 +1,66 @@
+import { JobButton } from './JobButton';
+import { SnapshotOverview } from './SnapshotOverview';
+import { useBackupFlow } from '../../hooks/useBackup';
+import { showToast } from '../../utils/toast';
+import { SaveErrorBanner } from '../form/SaveErrorBanner';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+
+/** The share sheet cannot tell a save from a cancel, so this asks once it has closed. */
+export function BackupSheet({ onClose }: { onClose: () => void }) {
+  const { creation, repeatedShare, confirmation } = useBackupFlow();
+  const file = creation.data;
+
+  function reportConfirmation() {
+    onClose();
+    showToast('success', 'Backup saved');
+  }
+
+  if (file === undefined) {
+    return (
+      <Sheet
+        title="Back up"
+        onClose={creation.isPending ? undefined : onClose}
+        footer={
+          <JobButton
+            label="Create backup"
+            progressLabel="Writing the backup"
+            job={creation}
+            onPress={() => creation.mutate()}
+          />
+        }
+      >
+        <SaveErrorBanner error={creation.error} />
+        <SnapshotOverview description="One ZIP file with every bird, entry, route and photo. Keep it somewhere other than this phone, such as a cloud drive or a computer." />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title="Did you save the backup?"
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label="Yes, it is saved"
+            onPress={() => confirmation.mutate(file, { onSuccess: reportConfirmation })}
+          />
+          <Button
+            variant="text"
+            label="No, share it again"
+            disabled={repeatedShare.isPending}
+            onPress={() => repeatedShare.mutate(file)}
+          />
+        </>
+      }
+    >
+      <SaveErrorBanner error={confirmation.error ?? repeatedShare.error} />
+      <AppText color="textSecondary">
+        Tiercel cannot see where the file went. Check that it arrived, then confirm.
+      </AppText>
+      <ListRow icon="folder-zip-outline" title={file.name} />
+    </Sheet>
+  );
+}
