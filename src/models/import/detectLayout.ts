@@ -1,0 +1,113 @@
+import type { Column } from './columns';
+import { detectRoles } from './detectRoles';
+import { isAmount, UNITS_BY_WORD } from './parseAmount';
+import { isDate } from './parseDate';
+import { parseHeader } from './parseHeader';
+import { type Cell, hasContent, isBlankCell, normalizeCell, type Sheet, type SheetRow } from './sheet';
+
+export interface Layout {
+  /** Null for a sheet without a header. */
+  headerRow: SheetRow | null;
+  /** The rows below the title and the header. */
+  dataRows: SheetRow[];
+  columns: Column[];
+  /** The length of the shortest data row. It exceeds the column count if a delimiter ends every row. */
+  fieldCount: number;
+}
+
+/** A header is looked for in this many rows. */
+export const MAX_PREAMBLE_ROW_COUNT = 50;
+const SAMPLE_COUNT = 30;
+
+const isValue = (cell: Cell) => isDate(cell) || isAmount(cell);
+const hasSeveralCells = ({ cells }: SheetRow) => cells.filter(hasContent).length > 1;
+
+/** Counts recognised titles. A row scores 0 unless it has a title for the date or the weight. */
+function scoreHeaderRow(row: SheetRow): number {
+  if (!hasSeveralCells(row) || row.cells.some(isDate)) return 0;
+  const topics = row.cells.flatMap((cell) => parseHeader(String(cell)).topic ?? []);
+  if (topics.includes('date')) return topics.length + 1;
+  return topics.includes('weight') && !row.cells.some(isAmount) ? topics.length : 0;
+}
+
+/** Returns a `headerIndex` of -1 for a sheet without a header. */
+function findTableStart(rows: readonly SheetRow[]): { headerIndex: number; dataIndex: number } {
+  const preamble = rows.slice(0, MAX_PREAMBLE_ROW_COUNT);
+  const firstRecordIndex = preamble.findIndex(
+    ({ cells }) => cells.some(isDate) && cells.some((cell) => isAmount(cell) && !isDate(cell)),
+  );
+  const candidates = firstRecordIndex === -1 ? preamble : preamble.slice(0, firstRecordIndex);
+  const scores = candidates.map(scoreHeaderRow);
+  const bestScore = Math.max(0, ...scores);
+  if (bestScore > 0) {
+    const headerIndex = scores.indexOf(bestScore);
+    return { headerIndex, dataIndex: headerIndex + 1 };
+  }
+
+  const dataIndex = Math.max(
+    0,
+    preamble.findIndex((row) => hasSeveralCells(row) && row.cells.some(isValue)),
+  );
+  const rowAbove = preamble[dataIndex - 1];
+  return { headerIndex: rowAbove && hasSeveralCells(rowAbove) ? dataIndex - 1 : -1, dataIndex };
+}
+
+/** True for a row below the header that holds only units or further titles. */
+function isSubheaderRow({ cells }: SheetRow): boolean {
+  const isUnitOrTitle = (cell: Cell) =>
+    UNITS_BY_WORD.has(normalizeCell(cell).replace(/[()[\]]/g, '')) ||
+    ['weight', 'feed'].includes(parseHeader(String(cell)).topic ?? '');
+  return !cells.some(isValue) && cells.some(isUnitOrTitle) && cells.findIndex(isUnitOrTitle) > 0;
+}
+
+/** Prefixes each title with the nearest group title at or before its column, as under a merged cell. */
+function joinGroupTitles(groupCells: readonly Cell[], cells: readonly Cell[]): string[] {
+  let groupTitle: Cell = '';
+  return Array.from({ length: Math.max(groupCells.length, cells.length) }, (_, index) => {
+    const title = cells[index] ?? '';
+    const ownGroupTitle = groupCells[index] ?? '';
+    groupTitle = ownGroupTitle || groupTitle;
+    if (title === '') return String(ownGroupTitle);
+    return parseHeader(String(title)).topic === 'date' ? String(title) : `${groupTitle} ${title}`.trim();
+  });
+}
+
+function readTitles(headerRow: SheetRow, rowAbove?: SheetRow, subheaderRow?: SheetRow): string[] {
+  if (subheaderRow) return joinGroupTitles(headerRow.cells, subheaderRow.cells);
+  const titles = headerRow.cells.map(String);
+  const weightTitles = titles.filter((title) => parseHeader(title).topic === 'weight');
+  const hasRepeatedWeightTitle = new Set(weightTitles).size < weightTitles.length;
+  return rowAbove && hasRepeatedWeightTitle ? joinGroupTitles(rowAbove.cells, titles) : titles;
+}
+
+function collectSamples(rows: readonly SheetRow[], columnIndex: number): Cell[] {
+  const samples: Cell[] = [];
+  for (const { cells } of rows) {
+    const cell = cells[columnIndex] ?? '';
+    if (hasContent(cell) && !isBlankCell(cell)) samples.push(cell);
+    if (samples.length === SAMPLE_COUNT) break;
+  }
+  return samples;
+}
+
+/** Finds the table in a sheet, and detects what each of its columns holds. */
+export function detectLayout({ rows }: Sheet): Layout {
+  const { headerIndex, dataIndex } = findTableStart(rows);
+  const headerRow = rows[headerIndex] ?? null;
+  const rowBelow = rows[dataIndex];
+  const subheaderRow = headerRow && rowBelow && isSubheaderRow(rowBelow) ? rowBelow : undefined;
+  const dataRows = rows.slice(subheaderRow ? dataIndex + 1 : dataIndex);
+
+  const titles = headerRow
+    ? readTitles(headerRow, rows[headerIndex - 1], subheaderRow)
+    : Array<string>(dataRows.reduce((width, { cells }) => Math.max(width, cells.length), 0)).fill('');
+  const columns = titles.map((title, index): Column => ({
+    index,
+    title,
+    header: parseHeader(title),
+    samples: collectSamples(dataRows, index),
+    role: 'ignored',
+  }));
+  const fieldCount = dataRows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
+  return { headerRow, dataRows, columns: detectRoles(columns), fieldCount };
+}

@@ -1,0 +1,108 @@
+import { type AmountUnit, UNITS_BY_WORD } from './parseAmount';
+import type { DateOrder } from './parseDate';
+import { indexWords, normalizeCell } from './sheet';
+
+/** In order of precedence: "Bird weight" is a weight, and "Food weight" is a feed. */
+const WORDS_BY_TOPIC = {
+  unrelated:
+    'target goal ideal change diff difference delta loss gain lost avg average mean total percent trend ' +
+    'temp temperature wind humidity weather distance duration age week year month ring species sex ' +
+    'hatch hatched birth born kills flights quarry wellness row index number',
+  date: 'date dates day datetime timestamp when datum fecha data jour tag',
+  time: 'time hour heure zeit uhrzeit hora ora tijd',
+  note:
+    'note notes comment comments remark remarks observation observations memo details description ' +
+    'notiz notizen bemerkung bemerkungen kommentar remarque remarques commentaire commentaires ' +
+    'notas observaciones opmerking opmerkingen',
+  unit: 'unit units uom',
+  feed:
+    'feed food fed feeding ration rations meal diet eaten intake futter atzung nourriture comida ' +
+    'alimento cibo voer',
+  weight: 'weight weights wt wgt wght weigh weighed mass bodyweight gewicht poids masse peso',
+  response: 'response responsiveness keenness',
+  casting: 'casting castings cast pellet',
+  mutes: 'mutes mute droppings',
+  bird: 'bird birds name hawk falcon owl raptor animal vogel oiseau nom ave nombre nome naam',
+};
+
+export type HeaderTopic = keyof typeof WORDS_BY_TOPIC | 'food';
+
+const TOPICS = Object.keys(WORDS_BY_TOPIC) as HeaderTopic[];
+const TOPICS_BY_WORD = indexWords(WORDS_BY_TOPIC);
+
+const MODIFIERS_BY_WORD = indexWords({
+  filler:
+    'in en of the and at on s body daily flying current actual today logged recorded given amount qty ' +
+    'quantity local dd mm yy yyyy hh ss',
+  kind: 'type kind item',
+  /** Marks one of several readings, where the user must say which is the weight. */
+  reading:
+    'am pm morning evening night before after pre post empty full start end first second ' +
+    'value reading measurement column col',
+});
+
+export interface Header {
+  /** Null when no word is recognised. */
+  topic: HeaderTopic | null;
+  unit: AmountUnit | null;
+  dateOrder: DateOrder | null;
+  /** True for "AM" or "Weight after feed". */
+  isReading: boolean;
+  /** The title without its topic and unit: "Bracken" for "Bracken weight (g)". */
+  qualifier: string;
+}
+
+const WORD_PATTERN = /[^\s_()[\]/,:;.&+'’-]+/g;
+const TRAILING_UNIT_PATTERN = /[([][^)\]]*[)\]]$|[\s_,/-]+(?:in )?(?:[a-z]+|KG|OZ|LBS?)$/;
+
+function splitWords(title: string): string[] {
+  return title.replace(/([a-z])([A-Z])/g, '$1 $2').match(WORD_PATTERN) ?? [];
+}
+
+/** Returns null for "lb oz", which does not say what a bare number means. */
+function findUnit(text: string): AmountUnit | null {
+  const keys = splitWords(text).map(normalizeCell);
+  const [unit, otherUnit] = keys.flatMap((key) => (key === '#' ? [] : (UNITS_BY_WORD.get(key) ?? [])));
+  return otherUnit === undefined ? (unit ?? null) : null;
+}
+
+function findTopic(keys: readonly string[], isReading: boolean): HeaderTopic | null {
+  const topics = new Set<HeaderTopic | undefined>(keys.map((key) => TOPICS_BY_WORD.get(key)));
+  const topic = TOPICS.find((candidate) => topics.has(candidate)) ?? null;
+  if (topics.has('feed') && (topic === 'time' || topic === 'unit')) return 'unrelated';
+  if (topic === 'feed' && isReading && topics.has('weight')) return 'weight';
+  if (topic === 'feed' && keys.some((key) => MODIFIERS_BY_WORD.get(key) === 'kind')) return 'food';
+  if (topic === 'weight' && keys.some((key) => /^m(in|ax)(imum)?$/.test(key))) return 'unrelated';
+  return topic ?? (keys.length > 0 && keys.every((key) => UNITS_BY_WORD.has(key)) ? 'weight' : null);
+}
+
+function findDateOrder(text: string): DateOrder | null {
+  if (/\bdd?\W?mm?\W?yy/.test(text)) return 'dmy';
+  return /\bmm?\W?dd?\W?yy/.test(text) ? 'mdy' : null;
+}
+
+export function parseHeader(rawTitle: string): Header {
+  const title = rawTitle.normalize('NFKC');
+  const words = splitWords(title);
+  const keys = words.map(normalizeCell);
+  const isReading = keys.some((key) => MODIFIERS_BY_WORD.get(key) === 'reading');
+  const topic = findTopic(keys, isReading);
+
+  if (topic === null) {
+    // The title may be a bird's name, in which the "G" of "Mr G" is not a unit.
+    const unit = findUnit(TRAILING_UNIT_PATTERN.exec(title)?.[0] ?? '');
+    const qualifier = unit === null ? title : title.replace(TRAILING_UNIT_PATTERN, '').trim();
+    return { topic, unit, dateOrder: null, isReading, qualifier };
+  }
+
+  const unknownWords = words.filter((word) =>
+    [TOPICS_BY_WORD, MODIFIERS_BY_WORD, UNITS_BY_WORD].every((known) => !known.has(normalizeCell(word))),
+  );
+  return {
+    topic,
+    unit: findUnit(title),
+    dateOrder: findDateOrder(title.toLowerCase()),
+    isReading,
+    qualifier: unknownWords.join(' '),
+  };
+}

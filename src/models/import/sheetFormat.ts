@@ -1,0 +1,95 @@
+import { type Column, hasWeights } from './columns';
+import { type AmountUnit, parseBareNumber } from './parseAmount';
+import { type DateOrder, parseDate } from './parseDate';
+import { type DecimalSeparator, findDecimalSeparator } from './parseNumber';
+import { type Cell, isBlankCell, type SheetRow } from './sheet';
+
+/** The user's answers to what a file leaves open. */
+export interface FormatAnswers {
+  dateOrder?: DateOrder;
+  feedUnit?: AmountUnit;
+  weightUnit?: AmountUnit;
+}
+
+export type FormatQuestion = keyof FormatAnswers;
+
+export const FORMAT_QUESTIONS: readonly FormatQuestion[] = ['dateOrder', 'feedUnit', 'weightUnit'];
+
+/** What a sheet's values prove about their own format. */
+export interface FormatEvidence {
+  dateOrder: DateOrder | null;
+  decimalSeparator: DecimalSeparator | null;
+  /** For each open question, the first cell whose value depends on the answer. */
+  ambiguousCells: Partial<Record<FormatQuestion, Cell>>;
+}
+
+/** A date that starts with its year has no order to settle. */
+const YEAR_FIRST_PATTERN = /^\d{4}/;
+
+function getSoleItem<Item>(items: Set<Item>): Item | null {
+  return items.size === 1 ? ([...items][0] ?? null) : null;
+}
+
+/** Accumulates evidence row by row, so that the caller can yield between rows. */
+export function createEvidenceCollector(columns: readonly Column[]) {
+  const dateColumn = columns.find(({ role }) => role === 'date');
+  const unitColumn = columns.find(({ role }) => role === 'unit');
+  const hasPoundsColumn = columns.some(({ role }) => role === 'pounds');
+  const amountColumns = columns.filter((column) => hasWeights(column) || column.role === 'feed');
+
+  const inspectedDates = new Set<Cell>();
+  const dateOrders = new Set<DateOrder>();
+  const decimalSeparators = new Set<DecimalSeparator>();
+  const ambiguousCells: FormatEvidence['ambiguousCells'] = {};
+
+  function inspectDate(cell: Cell) {
+    if (YEAR_FIRST_PATTERN.test(String(cell)) || inspectedDates.has(cell)) return;
+    inspectedDates.add(cell);
+    const dayFirst = parseDate(cell, 'dmy');
+    const monthFirst = parseDate(cell, 'mdy');
+    if (dayFirst?.month === monthFirst?.month) return;
+    if (dayFirst && monthFirst) ambiguousCells.dateOrder ??= cell;
+    else dateOrders.add(dayFirst ? 'dmy' : 'mdy');
+  }
+
+  function inspectAmount(cell: Cell, question: FormatQuestion, hasUnit: boolean) {
+    const separator = typeof cell === 'string' ? findDecimalSeparator(cell) : undefined;
+    if (separator) decimalSeparators.add(separator);
+    if (!hasUnit && !(question in ambiguousCells) && parseBareNumber(cell)?.value) {
+      ambiguousCells[question] = cell;
+    }
+  }
+
+  function inspectRow({ cells }: SheetRow): void {
+    if (dateColumn) inspectDate(cells[dateColumn.index] ?? '');
+    const hasRowUnit = hasPoundsColumn || (unitColumn && !isBlankCell(cells[unitColumn.index] ?? ''));
+    for (const { index, role, header } of amountColumns) {
+      if (role === 'feed') inspectAmount(cells[index] ?? '', 'feedUnit', header.unit !== null);
+      else inspectAmount(cells[index] ?? '', 'weightUnit', hasRowUnit || header.unit !== null);
+    }
+  }
+
+  function getEvidence(): FormatEvidence {
+    const dateOrder =
+      dateOrders.size === 0 ? (dateColumn?.header.dateOrder ?? null) : getSoleItem(dateOrders);
+    // Dates in both orders settle nothing. Any of them can illustrate the question.
+    const ambiguousDate =
+      ambiguousCells.dateOrder ?? (dateOrders.size > 1 ? [...inspectedDates][0] : undefined);
+    return {
+      dateOrder,
+      decimalSeparator: getSoleItem(decimalSeparators),
+      ambiguousCells: { ...ambiguousCells, dateOrder: dateOrder === null ? ambiguousDate : undefined },
+    };
+  }
+
+  return { inspectRow, getEvidence };
+}
+
+export function listOpenQuestions(
+  { ambiguousCells }: FormatEvidence,
+  answers: FormatAnswers,
+): FormatQuestion[] {
+  return FORMAT_QUESTIONS.filter(
+    (question) => ambiguousCells[question] !== undefined && answers[question] === undefined,
+  );
+}
