@@ -53,7 +53,12 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="BirdForm" component={BirdFormScreen} />
-        <Stack.Screen name="BirdDetail" component={BirdDetailScreen} />
+        {/* On iOS 26 a drag across the weight chart would otherwise swipe the screen back. */}
+        <Stack.Screen
+          name="BirdDetail"
+          component={BirdDetailScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="ArchivedBirds" component={ArchivedBirdsScreen} />
         <Stack.Screen name="LogWeight" component={LogWeightScreen} />
         <Stack.Screen name="EditWeight" component={EditWeightScreen} />

@@ -40,11 +40,7 @@ function DashboardContent({ birds, archivedBirdCount, week, weighedTodayBirdIds 
         title={archivedBirdCount > 0 ? 'No current birds' : 'No birds yet'}
         message="Add your bird to track weight, flights and health. No account needed."
       >
-        <Button
-          label="Add Bird"
-          accessibilityLabel="Add your bird"
-          onPress={() => navigation.navigate('BirdForm')}
-        />
+        <Button label="Add Bird" onPress={() => navigation.navigate('BirdForm')} />
         {archiveButton || (
           <Button variant="text" label="Restore a backup" onPress={() => navigation.navigate('Restore')} />
         )}

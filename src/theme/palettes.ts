@@ -21,6 +21,7 @@ export const darkPalette = {
   bandOver: '#86C3F7',
   switchThumb: '#FFFFFF',
   scrim: '#000000A6',
+  shadow: '#00000066',
 };
 
 export type Palette = typeof darkPalette;
@@ -44,6 +45,7 @@ export const lightPalette: Palette = {
   bandOver: '#175C9F',
   switchThumb: '#FFFFFF',
   scrim: '#1F282D80',
+  shadow: '#1F282D33',
 };
 
 export type ColorName = Exclude<keyof Palette, 'isDark'>;

@@ -49,6 +49,7 @@ export function createDateFormatter(locale: DeviceLocale, today: number) {
     formatDay,
     formatLongDate,
     formatMonthYear: createFormat({ month: 'long', year: 'numeric' }),
+    formatShortMonth: createFormat({ month: 'short' }),
     formatShortMonthYear: createFormat({ month: 'short', year: 'numeric' }),
     formatWeekdayInitial: createFormat({ weekday: 'narrow' }),
     formatDayHeading: (timestamp: number) => getRelativeDayLabel(timestamp) ?? formatLongDate(timestamp),

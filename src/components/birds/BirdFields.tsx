@@ -29,8 +29,18 @@ export function BirdFields({ control }: Pick<BirdFormState['form'], 'control'>) 
       </Card>
       <Card label="Flying weight">
         <TargetLayout>
-          <WeightField control={control} name="targetMinG" label="Target minimum" />
-          <WeightField control={control} name="targetMaxG" label="Target maximum" />
+          <WeightField
+            control={control}
+            name="targetMinG"
+            dependentName="targetMaxG"
+            label="Target minimum"
+          />
+          <WeightField
+            control={control}
+            name="targetMaxG"
+            dependentName="targetMinG"
+            label="Target maximum"
+          />
         </TargetLayout>
         <AppText variant="detail" color="textSecondary">
           Optional. With both set, every weight shows as under, in or over this band.

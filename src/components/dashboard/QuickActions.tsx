@@ -58,7 +58,7 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.lg,
     borderWidth: 0.5,
     borderColor: palette.border,

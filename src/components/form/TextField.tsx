@@ -1,8 +1,10 @@
 import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Field } from './Field';
 import { TextBox, type TextBoxProps } from './TextBox';
 import type { FormControlProps } from './formControl';
+import { spacing } from '../../theme/tokens';
 import { findSuggestions } from '../../utils/text';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
@@ -28,16 +30,18 @@ export function TextField<Input extends FieldValues, Output>({
   } = useController({ control, name });
   const matches = findSuggestions(suggestions, value);
   return (
-    <Field label={label} hint={hint} error={error?.message}>
-      <TextBox
-        {...props}
-        ref={ref}
-        label={label}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        hasError={error !== undefined}
-      />
+    <View style={styles.field}>
+      <Field label={label} hint={hint} error={error?.message}>
+        <TextBox
+          {...props}
+          ref={ref}
+          label={label}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          hasError={error !== undefined}
+        />
+      </Field>
       {matches.length > 0 && (
         <ChipRow isScrollable>
           {matches.map((match) => (
@@ -45,6 +49,10 @@ export function TextField<Input extends FieldValues, Output>({
           ))}
         </ChipRow>
       )}
-    </Field>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+});

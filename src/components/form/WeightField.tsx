@@ -1,4 +1,4 @@
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import { Field } from './Field';
 import { TextBox } from './TextBox';
@@ -7,17 +7,27 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { joinPoundsText, splitPoundsText } from '../../models/quantityCodec';
 import { ButtonRow } from '../ui/ButtonRow';
 
+interface WeightFieldProps<Input extends FieldValues, Output> extends FormControlProps<
+  Input,
+  Output,
+  string
+> {
+  /** A field to validate again whenever this one changes. */
+  dependentName: FieldPath<Input>;
+}
+
 /** A weight in the current unit: one box, or two for lb + oz. */
 export function WeightField<Input extends FieldValues, Output>({
   control,
   name,
   label,
-}: FormControlProps<Input, Output, string>) {
+  dependentName,
+}: WeightFieldProps<Input, Output>) {
   const { weightUnit } = useFormatter();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   const boxProps = { keyboardType: 'decimal-pad', hasError: error !== undefined } as const;
   const { poundsText, ouncesText } = splitPoundsText(value);
 

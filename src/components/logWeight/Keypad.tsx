@@ -31,7 +31,7 @@ function Key({ label, isPrimary, isWord, children, ...props }: KeyProps) {
     <Touchable {...props} style={[styles.key, isPrimary && styles.primaryKey]}>
       {children ?? (
         <AppText
-          variant={isWord ? 'bodyStrong' : 'title'}
+          variant={isWord ? 'label' : 'title'}
           color={isPrimary ? 'onAccent' : 'text'}
           isCentered
           isCompact
@@ -111,7 +111,7 @@ export function Keypad({ onKey, onStep, onClear, onSave, onSaveAndNext }: Keypad
           {renderDigits('0')}
         </View>
         <View style={styles.halfRow}>
-          <Key isWord isPrimary label="Save" onPress={onSave} />
+          <Key isWord={onSaveAndNext !== undefined} isPrimary label="Save" onPress={onSave} />
           {onSaveAndNext && <Key isWord isPrimary label="Save and next" onPress={onSaveAndNext} />}
         </View>
       </View>

@@ -59,6 +59,7 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.background,
   },
   raisedFooter: {
+    boxShadow: `0 -1px 0 ${palette.border}`,
     paddingHorizontal: spacing.ms,
     paddingTop: spacing.ms,
     borderTopLeftRadius: radii.xl,

@@ -66,7 +66,7 @@ const useStyles = createStyleHook((palette) => ({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, paddingVertical: spacing.md },
   content: { gap: spacing.ms, paddingHorizontal: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.md },
 }));

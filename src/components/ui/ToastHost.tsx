@@ -62,7 +62,7 @@ const useStyles = createStyleHook((palette) => ({
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.isDark ? palette.surfaceRaised : palette.surfaceCard,
-    boxShadow: `0 6px 20px ${palette.scrim}`,
+    boxShadow: `0 6px 20px ${palette.shadow}`,
   },
   text: { flex: 1 },
 }));
