@@ -21,8 +21,10 @@ export async function advanceClock(durationMs: number): Promise<void> {
   await flushUpdates();
 }
 
+/** Of several matches, presses the last, which is the one drawn on top. */
 async function pressRole(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const matches = await screen.findAllByRole(role, { name });
+  fireEvent.press(matches[matches.length - 1]);
   await flushUpdates();
 }
 

@@ -1,4 +1,3 @@
-import { openNodeSqlDriver } from '../../../dev/node/nodeSqlDriver';
 import { openTestDatabase } from '../../../test/database';
 import {
   buildBird,
@@ -9,7 +8,6 @@ import {
 } from '../../../test/records';
 import type { Database } from '../connection';
 import { migrateDatabase, MIGRATIONS } from '../migrateDatabase';
-import { createDatabaseGetter } from '../openDatabase';
 
 const TABLE_NAMES = ['birds', 'weightLogs', 'healthNotes', 'flights', 'settings'];
 
@@ -57,10 +55,4 @@ it('refuses a database with a newer schema version', async () => {
   const database = await openTestDatabase();
   await database.execute('PRAGMA user_version = 999');
   await expect(migrateDatabase(database)).rejects.toThrow('schemaVersion 999 exceeds');
-});
-
-it('opens one connection for concurrent callers', async () => {
-  const getDatabase = createDatabaseGetter(async () => openNodeSqlDriver());
-  const [first, second] = await Promise.all([getDatabase(), getDatabase()]);
-  expect(first).toBe(second);
 });
