@@ -10,8 +10,13 @@ function getPhotoFile(path: string): File {
 async function writeAtomically(path: string, content: string | Uint8Array, options: FileWriteOptions) {
   const partialFile = getPhotoFile(`${path}.partial`);
   partialFile.create({ intermediates: true, overwrite: true });
-  partialFile.write(content, options);
-  await partialFile.move(getPhotoFile(path), { overwrite: true });
+  try {
+    partialFile.write(content, options);
+    await partialFile.move(getPhotoFile(path), { overwrite: true });
+  } catch (error) {
+    if (partialFile.exists) partialFile.delete();
+    throw error;
+  }
 }
 
 export const expoPhotoStore: PhotoStore = {

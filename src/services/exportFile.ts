@@ -4,7 +4,7 @@ import type { ExportedFile, Files, FileWriter } from '../device/files';
 
 /** Returns, for example, "Tiercel-Bracken-weights-2027-01-14.csv". `subject` may be user text. */
 export function createExportFileName(subject: string, timestamp: number, extension: string): string {
-  const safeSubject = subject.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
+  const safeSubject = subject.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
   return `Tiercel-${safeSubject}-${lightFormat(timestamp, 'yyyy-MM-dd')}.${extension}`;
 }
 
