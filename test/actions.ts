@@ -4,14 +4,14 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 /** Each round lets one level of dependent queries load and render. */
-const FLUSH_ROUND_COUNT = 4;
+const FLUSH_ROUND_COUNT = 5;
 
 /** Lets pending database calls finish and the screen render their results. */
 export async function flushUpdates(): Promise<void> {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
     await act(async () => {
       await setImmediate();
-      await jest.advanceTimersByTimeAsync(0);
+      jest.advanceTimersByTime(0);
     });
   }
 }
