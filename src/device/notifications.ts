@@ -1,3 +1,4 @@
+/** `hour` and `minute` are in the device's time zone. */
 export interface DailyNotification {
   identifier: string;
   title: string;
@@ -6,8 +7,10 @@ export interface DailyNotification {
   minute: number;
 }
 
+/** Local notifications only: nothing here registers for push. */
 export interface Notifications {
   hasPermission(): Promise<boolean>;
+  /** Prompts only when permission is missing and the system still allows a prompt. */
   requestPermission(): Promise<boolean>;
   /** Replaces a schedule with the same identifier. */
   scheduleDaily(notification: DailyNotification): Promise<void>;

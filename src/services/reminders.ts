@@ -1,0 +1,28 @@
+import type { AppContext } from './dependencies';
+import { getReminderIdentifier, parseTimeOfDay, REMINDER_KINDS, type ReminderKind } from '../models/reminder';
+import type { Settings } from '../models/settings';
+
+const NOTIFICATION_TEXTS: Record<ReminderKind, { title: string; body: string }> = {
+  weight: { title: 'Time to weigh', body: 'Tap to log today’s weight.' },
+  feeding: { title: 'Feeding time', body: 'Tap to log the feed.' },
+  flight: { title: 'Flying today?', body: 'Tap to log the flight.' },
+};
+
+/**
+ * Schedules each reminder that is on in `settings` and cancels the others. An unchanged reminder is
+ * scheduled again too, since Android keeps its old instant after a time zone change.
+ */
+export async function applyReminderSettings(
+  { notifications }: Pick<AppContext, 'notifications'>,
+  settings: Settings,
+): Promise<void> {
+  for (const kind of REMINDER_KINDS) {
+    const identifier = getReminderIdentifier(kind);
+    if (settings[`${kind}ReminderOn`]) {
+      const time = parseTimeOfDay(settings[`${kind}ReminderTime`]);
+      await notifications.scheduleDaily({ identifier, ...NOTIFICATION_TEXTS[kind], ...time });
+    } else {
+      await notifications.cancel(identifier);
+    }
+  }
+}
