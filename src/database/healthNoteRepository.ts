@@ -1,6 +1,6 @@
 import type { SqlExecutor } from './connection';
 import { defineTable, deleteRowById, getRowById, upsertRow } from './table';
-import { type HealthNote, healthNoteSchema } from '../models/healthNote';
+import { type FeatherCondition, type HealthNote, healthNoteSchema } from '../models/healthNote';
 
 export const HEALTH_NOTE_TABLE = defineTable<HealthNote>('healthNotes', healthNoteSchema.shape);
 
@@ -26,4 +26,17 @@ export function listLatestHealthNotes(
     'SELECT * FROM healthNotes WHERE birdId = ? ORDER BY notedAt DESC, rowid DESC LIMIT ?',
     [birdId, limit],
   );
+}
+
+/** Returns the condition in each bird's latest note, by bird id. A bird with no note has no key. */
+export async function getLatestFeatherConditions(
+  executor: SqlExecutor,
+): Promise<Map<string, FeatherCondition>> {
+  const rows = await executor.getAll<FeatherCondition & { birdId: string }>(
+    `SELECT birdId, plumage, moltStage FROM birds
+     JOIN healthNotes ON healthNotes.rowid = (
+       SELECT rowid FROM healthNotes WHERE birdId = birds.id ORDER BY notedAt DESC, rowid DESC LIMIT 1
+     )`,
+  );
+  return new Map(rows.map(({ birdId, ...condition }) => [birdId, condition]));
 }

@@ -2,24 +2,30 @@ import { formatDuration } from './duration';
 import type { Formatter } from './formatter';
 import { joinDetails } from './text';
 import type { Flight } from '../models/flight';
+import type { HealthNote } from '../models/healthNote';
 import type { Entry } from '../models/journal/entry';
 import type { WeightLog } from '../models/weightLog';
 
-export interface EntrySummary {
+interface EntrySummary {
   title: string;
   detail: string | null;
   note: string | null;
 }
 
-function formatFeed({ feedG, foodType }: WeightLog, formatter: Formatter): string | null {
-  if (feedG === 0) return foodType === null ? 'Not fed' : `Not fed (${foodType})`;
-  const parts = [feedG !== null && formatter.formatAmount(feedG), foodType].filter(Boolean);
-  return parts.length === 0 ? null : `Fed ${parts.join(' ')}`;
+function describeFeed(weightLog: WeightLog, { formatFeed }: Formatter): string | null {
+  if (weightLog.feedG === 0) return 'Not fed';
+  const feedText = formatFeed(weightLog);
+  return feedText === '' ? null : `Fed ${feedText}`;
 }
 
-function formatOutcome({ quarryType, success }: Flight): string | null {
+function describeOutcome({ quarryType, success }: Flight): string | null {
   if (success === null) return quarryType;
   return success ? `${quarryType ?? 'Quarry'} taken` : joinDetails([quarryType, 'No kill']);
+}
+
+/** Adds the noun where the stored value is only an adjective. */
+export function formatPlumage(plumage: HealthNote['plumage']): string {
+  return plumage === 'Good' || plumage === 'Damaged' ? `${plumage} plumage` : plumage;
 }
 
 export function summarizeEntry({ kind, record }: Entry, formatter: Formatter): EntrySummary {
@@ -27,7 +33,7 @@ export function summarizeEntry({ kind, record }: Entry, formatter: Formatter): E
     case 'weight':
       return {
         title: formatter.formatWeight(record.weightG),
-        detail: formatFeed(record, formatter),
+        detail: describeFeed(record, formatter),
         note: record.note,
       };
     case 'flight':
@@ -36,12 +42,12 @@ export function summarizeEntry({ kind, record }: Entry, formatter: Formatter): E
           record.distanceM > 0 && formatter.formatDistance(record.distanceM),
           formatDuration(record.durationSec),
         ]),
-        detail: formatOutcome(record),
+        detail: describeOutcome(record),
         note: record.notes,
       };
     case 'health':
       return {
-        title: record.plumage === 'Good' ? 'Plumage good' : record.plumage,
+        title: formatPlumage(record.plumage),
         detail: `Wellness ${record.wellness} of 5`,
         note: record.notes,
       };

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
 import { type Entry, getEntryTime } from '../../models/journal/entry';
+import { getSearchExcerpt } from '../../models/journal/search';
 import { BUTTON_HEIGHT, spacing } from '../../theme/tokens';
 import { summarizeEntry } from '../../utils/entrySummary';
 import { joinDetails } from '../../utils/text';
@@ -18,10 +19,12 @@ interface EntryRowProps {
   bird: Bird;
   /** Shows the date instead of the bird's name, for a list of one bird's entries. */
   showsDate?: boolean;
+  /** The note's excerpt starts near this text. */
+  searchText?: string;
 }
 
 /** A row for a `<Card isList>` that opens the entry's detail screen. */
-export function EntryRow({ entry, bird, showsDate }: EntryRowProps) {
+export function EntryRow({ entry, bird, showsDate, searchText = '' }: EntryRowProps) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { title, detail, note } = summarizeEntry(entry, formatter);
@@ -50,7 +53,7 @@ export function EntryRow({ entry, bird, showsDate }: EntryRowProps) {
         </AppText>
         {note ? (
           <AppText variant="detail" numberOfLines={1} style={styles.note}>
-            {note}
+            {getSearchExcerpt(note, searchText)}
           </AppText>
         ) : null}
       </View>

@@ -2,6 +2,9 @@ import type { Flight } from '../flight';
 import type { HealthNote } from '../healthNote';
 import type { WeightLog } from '../weightLog';
 
+export const ENTRY_KINDS = ['flight', 'weight', 'health'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
 export type Entry =
   | { kind: 'flight'; record: Flight }
   | { kind: 'weight'; record: WeightLog }

@@ -1,0 +1,56 @@
+import { Controller } from 'react-hook-form';
+
+import { WellnessField } from './WellnessField';
+import { type HealthNoteFormOptions, useHealthNoteForm } from '../../hooks/useHealthNoteForm';
+import type { Bird } from '../../models/bird';
+import { MOLT_STAGES, PLUMAGES } from '../../models/healthNote';
+import { BirdPicker } from '../birds/BirdPicker';
+import { ChoiceField } from '../form/ChoiceField';
+import { PastTimeField } from '../form/PastTimeField';
+import { SaveErrorBanner } from '../form/SaveErrorBanner';
+import { TextField } from '../form/TextField';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Screen } from '../ui/Screen';
+import { createOptions } from '../ui/SegmentedControl';
+
+const PLUMAGE_OPTIONS = createOptions(PLUMAGES);
+const MOLT_STAGE_OPTIONS = createOptions(MOLT_STAGES);
+
+type HealthNoteFormProps = HealthNoteFormOptions & { title: string; birds: readonly Bird[] };
+
+export function HealthNoteForm({ title, birds, ...options }: HealthNoteFormProps) {
+  const { control, birdId, selectBird, saveNote, saveError } = useHealthNoteForm(options);
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <SaveErrorBanner error={saveError} />
+          <Button label="Save" onPress={saveNote} />
+        </>
+      }
+    >
+      <BirdPicker birds={birds} birdId={birdId} onChange={selectBird} />
+      <Card isList>
+        <PastTimeField control={control} name="notedAt" label="Noted at" />
+      </Card>
+      <Controller
+        control={control}
+        name="wellness"
+        render={({ field, fieldState }) => (
+          <WellnessField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        )}
+      />
+      <ChoiceField control={control} name="plumage" label="Plumage" options={PLUMAGE_OPTIONS} />
+      <ChoiceField control={control} name="moltStage" label="Molt stage" options={MOLT_STAGE_OPTIONS} />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Feet, eyes, appetite, treatment…"
+        multiline
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { EntryKind } from '../../models/journal/entry';
+
+export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
+  flight: 'Flights',
+  weight: 'Weight',
+  health: 'Health',
+};
