@@ -1,3 +1,4 @@
+import { NoBirdsState } from '../components/birds/NoBirdsState';
 import { GpxReview } from '../components/exports/GpxReview';
 import { AppText } from '../components/ui/AppText';
 import { Banner } from '../components/ui/Banner';
@@ -28,17 +29,6 @@ export function ImportGpxScreen({ navigation, route }: ScreenProps<'ImportGpx'>)
     navigation.replace('FlightDetail', { flightId });
   }
 
-  function renderNoBirds() {
-    return (
-      <Screen
-        title={TITLE}
-        footer={<Button label="Add Bird" onPress={() => navigation.navigate('BirdForm')} />}
-      >
-        <EmptyState title="No birds yet" message="A track is saved as a flight, so add its bird first." />
-      </Screen>
-    );
-  }
-
   function renderFilePicker() {
     const footer = (
       <>
@@ -64,7 +54,12 @@ export function ImportGpxScreen({ navigation, route }: ScreenProps<'ImportGpx'>)
 
   function renderStep(birds: Bird[]) {
     const birdId = route.params?.birdId ?? birds[0]?.id;
-    if (birdId === undefined) return renderNoBirds();
+    if (birdId === undefined)
+      return (
+        <Screen title={TITLE}>
+          <NoBirdsState />
+        </Screen>
+      );
     if (gpxFile === null) return renderFilePicker();
     return <GpxReview gpxFile={gpxFile} birdId={birdId} onSaved={openFlight} />;
   }

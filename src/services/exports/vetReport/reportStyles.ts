@@ -50,9 +50,8 @@ dt, th, .secondary { color: ${palette.textSecondary}; }
 
 section { margin-top: 18pt; }
 .heading { display: flex; justify-content: space-between; align-items: baseline; gap: 12pt; margin-bottom: 6pt; break-after: avoid; }
-.figures { display: flex; margin-bottom: 8pt; border: 0.5pt solid ${palette.border}; border-radius: 6pt; }
-.figures > div { flex: 1 1 auto; padding: 7pt 10pt; }
-.figures > div + div { border-left: 0.5pt solid ${palette.border}; }
+.figures { display: flex; flex-wrap: wrap; gap: 6pt; margin-bottom: 8pt; }
+.figures > div { flex: 1 1 auto; padding: 7pt 10pt; border: 0.5pt solid ${palette.border}; border-radius: 6pt; }
 .figure { font-size: 13pt; font-weight: 700; }
 .chart { display: block; width: 100%; break-inside: avoid; }
 .caption { margin-top: 4pt; font-size: 8pt; }
@@ -64,7 +63,7 @@ td:not(.fill) { overflow-wrap: normal; }
 tbody { border-bottom: 0.5pt solid ${palette.border}; break-inside: avoid; }
 tbody.long { break-inside: auto; }
 .number { text-align: right; white-space: nowrap; }
-.note td { padding-top: 0; }
+.detail td { padding-top: 0; color: ${palette.textSecondary}; }
 </style>`,
   };
 }

@@ -6,9 +6,22 @@ import { html, type Html } from '../../../utils/markup';
 
 /** A longer note may continue on the next page instead of leaving a gap on this one. */
 const MAX_UNBROKEN_NOTE_LENGTH = 600;
+/** Longer text gets a row of its own instead of a narrow cell. */
+const MAX_FOOD_CELL_LENGTH = 20;
+const MAX_NOTE_CELL_LENGTH = 200;
 
 function renderUserText(text: string | null): Html {
   return html`<span class="user-text">${text}</span>`;
+}
+
+/** A row that spans every column but the date. */
+function renderDetailRow(text: string, columnSpan: number): Html {
+  return html`
+    <tr class="detail">
+      <td></td>
+      <td class="fill" colspan="${columnSpan}">${renderUserText(text)}</td>
+    </tr>
+  `;
 }
 
 function renderObservation(observation: string | null, isAbnormal: boolean): Html {
@@ -26,12 +39,8 @@ export function renderBandDeviation(weightG: number, band: Band, formatter: Form
 
 function renderWeightLog(log: WeightLog, band: Band | null, formatter: Formatter): Html {
   const { loggedAt, weightG, feedG, foodType, note, response, casting, mutes } = log;
-  const noteRow = html`
-    <tr class="note">
-      <td></td>
-      <td class="fill secondary" colspan="${band ? 7 : 6}">${renderUserText(note)}</td>
-    </tr>
-  `;
+  const columnSpan = band ? 7 : 6;
+  const hasFoodRow = foodType !== null && foodType.length > MAX_FOOD_CELL_LENGTH;
   return html`
     <tbody class="${getBreakClass(note)}">
       <tr>
@@ -41,11 +50,13 @@ function renderWeightLog(log: WeightLog, band: Band | null, formatter: Formatter
         <td class="number"><b>${formatter.formatWeight(weightG)}</b></td>
         ${band && html`<td>${renderBandDeviation(weightG, band, formatter)}</td>`}
         <td class="number">${feedG !== null && formatter.formatAmount(feedG)}</td>
-        <td class="fill">${renderUserText(foodType)}</td>
+        <td class="fill">${!hasFoodRow && renderUserText(foodType)}</td>
         <td>${response !== null && getResponseLabel(response)}</td>
-        ${renderObservation(casting, casting === 'Abnormal')} ${renderObservation(mutes, mutes !== 'Normal')}
+        ${renderObservation(casting, casting === 'Abnormal')}
+        ${renderObservation(mutes, mutes !== null && mutes !== 'Normal')}
       </tr>
-      ${note !== null && noteRow}
+      ${hasFoodRow && renderDetailRow(`Food: ${foodType}`, columnSpan)}
+      ${note !== null && renderDetailRow(note, columnSpan)}
     </tbody>
   `;
 }
@@ -72,6 +83,7 @@ export function renderWeightTable(weightLogs: WeightLog[], band: Band | null, fo
 
 function renderHealthNote(healthNote: HealthNote, formatter: Formatter): Html {
   const { notedAt, plumage, moltStage, wellness, notes } = healthNote;
+  const hasNoteRow = notes !== null && notes.length > MAX_NOTE_CELL_LENGTH;
   return html`
     <tbody class="${getBreakClass(notes)}">
       <tr>
@@ -79,8 +91,9 @@ function renderHealthNote(healthNote: HealthNote, formatter: Formatter): Html {
         ${renderObservation(`${wellness} of 5`, wellness <= 2)}
         ${renderObservation(plumage, plumage !== 'Good')}
         <td>${moltStage}</td>
-        <td class="fill">${renderUserText(notes)}</td>
+        <td class="fill">${!hasNoteRow && renderUserText(notes)}</td>
       </tr>
+      ${hasNoteRow && renderDetailRow(notes, 4)}
     </tbody>
   `;
 }

@@ -21,6 +21,12 @@ function renderFigure(label: string, value: string, detail: Html | string): Html
   `;
 }
 
+/** Doses are calculated from metric weight, so grams appear whichever unit the falconer uses. */
+function formatWeightWithGrams(weightG: number, formatter: Formatter): string {
+  const weight = formatter.formatWeight(weightG);
+  return formatter.weightUnit === 'g' ? weight : `${weight} (${formatter.formatDecimal(weightG, 0)} g)`;
+}
+
 /** Compares with the last weight that is at least CHANGE_DAY_COUNT days older, or else the oldest listed. */
 function renderChange(latest: WeightLog, weightLogs: WeightLog[], formatter: Formatter): Html | null {
   const baseline =
@@ -45,7 +51,7 @@ export function renderWeightSummary(report: VetReport, latest: WeightLog, format
 
   return html`
     <dl class="figures">
-      ${renderFigure('Last weight', formatter.formatWeight(latest.weightG), weighedAt)}
+      ${renderFigure('Last weight', formatWeightWithGrams(latest.weightG, formatter), weighedAt)}
       ${
         band &&
         renderFigure(
