@@ -42,7 +42,7 @@ export function ImportGpxScreen({ navigation, route }: ScreenProps<'ImportGpx'>)
         <EmptyState
           icon={ENTRY_ICONS.flight}
           title="Bring in a flight"
-          message="Choose a GPX file from a telemetry receiver or a watch. You see the route before it is saved."
+          message="Choose a GPX file from a telemetry receiver or a watch."
         >
           <AppText variant="detail" color="textSecondary" isCentered>
             Up to {MAX_GPX_MEGABYTES} MB and {formatInteger(MAX_GPX_POINT_COUNT)} points

@@ -12,7 +12,7 @@ import { Sheet } from '../ui/Sheet';
 function BirdRecordsSheet({ bird, onClose }: { bird: Bird; onClose: () => void }) {
   const recordsExport = useRecordsExport(onClose);
   return (
-    <Sheet title={`${bird.name}’s records`} onClose={recordsExport.isPending ? undefined : onClose}>
+    <Sheet title={`${bird.name}’s records`} onClose={recordsExport.isWriting ? undefined : onClose}>
       <Section title="Export">
         <View>
           <ExportRow recordsExport={recordsExport} request={{ format: 'vetReport', bird }} />

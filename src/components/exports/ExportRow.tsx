@@ -10,7 +10,7 @@ import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 
 export const EXPORT_ROW_CONTENT = {
-  vetReport: { icon: 'stethoscope', title: 'Vet report', subtitle: 'PDF of weights and medical card' },
+  vetReport: { icon: 'stethoscope', title: 'Vet report', subtitle: 'PDF of weights and health' },
   workbook: { icon: 'table-large', title: 'Excel workbook', subtitle: 'Weights, flights and health' },
   csv: { icon: 'file-delimited-outline', title: 'Weights CSV', subtitle: 'Weights, feeds and notes' },
 } as const satisfies Record<ExportRequest['format'], ListRowProps>;
@@ -29,9 +29,17 @@ export function ExportRow({
   content = EXPORT_ROW_CONTENT[request.format],
 }: ExportRowProps) {
   const palette = usePalette();
-  const { startExport, isPending, progress, error, request: lastRequest } = recordsExport;
+  const {
+    startExport,
+    isPending,
+    isWriting,
+    progress,
+    error,
+    dismissError,
+    request: lastRequest,
+  } = recordsExport;
   const isCurrent = lastRequest?.format === request.format && lastRequest.bird?.id === request.bird?.id;
-  const isRunning = isCurrent && isPending;
+  const isRunning = isCurrent && isWriting;
   return (
     <>
       <ListRow
@@ -46,14 +54,19 @@ export function ExportRow({
         disabled={isPending}
         onPress={() => startExport(request)}
       />
-      {isRunning && progress > 0 && progress < 1 && (
+      {isRunning && progress > 0 && (
         <View style={styles.status}>
           <ProgressBar label="Writing the file" fraction={progress} />
         </View>
       )}
       {isCurrent && error && (
         <View style={styles.status}>
-          <Banner tone="error" title="Not exported" message={getUserMessage(error)} />
+          <Banner
+            tone="error"
+            title="Not exported"
+            message={getUserMessage(error)}
+            onDismiss={dismissError}
+          />
         </View>
       )}
     </>

@@ -21,7 +21,6 @@ export function GpxReview({ gpxFile: { name, track }, birdId, onSaved }: GpxRevi
   const { formatCount, formatDayAndTime, formatDistance } = useFormatter();
   const { flight, hasUsableTimes, birdsWithFlight, saveFlight, saveProgress } = useGpxFlight(track, birdId);
   const trackSummary = joinDetails([
-    !hasUsableTimes && formatDistance(track.distanceM),
     formatCount(track.points.length, 'point'),
     track.segmentCount > 1 && formatCount(track.segmentCount, 'segment'),
   ]);
@@ -44,17 +43,18 @@ export function GpxReview({ gpxFile: { name, track }, birdId, onSaved }: GpxRevi
         />
       )}
       <RouteMap points={track.points} />
-      {hasUsableTimes && <FlightStats durationSec={flight.durationSec} distanceM={flight.distanceM} />}
-      <Card isList>
-        {hasUsableTimes && (
-          <ListRow icon="clock-outline" title={formatDayAndTime(flight.startedAt)} subtitle="Start time" />
-        )}
-        <ListRow icon="file-outline" title={name} subtitle={trackSummary} />
-      </Card>
-      {!hasUsableTimes && (
+      {hasUsableTimes ? (
+        <>
+          <FlightStats durationSec={flight.durationSec} distanceM={flight.distanceM} />
+          <Card isList>
+            <ListRow icon="clock-outline" title={formatDayAndTime(flight.startedAt)} subtitle="Start time" />
+            <ListRow icon="file-outline" title={trackSummary} subtitle={name} />
+          </Card>
+        </>
+      ) : (
         <Banner
           title="No usable times in this file"
-          message="Set when the flight started and how long it lasted."
+          message={`Set when this ${formatDistance(flight.distanceM)} flight started and how long it lasted.`}
         />
       )}
     </FlightForm>

@@ -7,6 +7,7 @@ import type { Bird } from '../../models/bird';
 import { joinDetails } from '../../utils/text';
 import { BirdAvatar } from '../birds/BirdAvatar';
 import { AppText } from '../ui/AppText';
+import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Sheet } from '../ui/Sheet';
 
@@ -34,20 +35,25 @@ export function VetReportSheet({ onClose }: { onClose: () => void }) {
     );
   }
 
+  function renderBirds(birds: Bird[]) {
+    if (birds.length === 0) {
+      return (
+        <EmptyState icon="stethoscope" title="No birds yet" message="Add a bird on the Dashboard first." />
+      );
+    }
+    return (
+      <>
+        <AppText color="textSecondary">
+          A PDF of one bird’s weight chart, recent feeds and medical card. It has no flights or locations.
+        </AppText>
+        <View>{sortArchivedLast(birds).map(renderBird)}</View>
+      </>
+    );
+  }
+
   return (
-    <Sheet title="Vet report" onClose={recordsExport.isPending ? undefined : onClose}>
-      <AppText color="textSecondary">
-        A PDF of one bird’s weight chart, recent feeds and medical card. It has no flights or locations.
-      </AppText>
-      <QueryView query={useAllBirds()}>
-        {(birds) =>
-          birds.length === 0 ? (
-            <AppText variant="bodyStrong">No birds yet. Add one on the Dashboard first.</AppText>
-          ) : (
-            <View>{sortArchivedLast(birds).map(renderBird)}</View>
-          )
-        }
-      </QueryView>
+    <Sheet title="Vet report" onClose={recordsExport.isWriting ? undefined : onClose}>
+      <QueryView query={useAllBirds()}>{renderBirds}</QueryView>
     </Sheet>
   );
 }

@@ -58,11 +58,14 @@ export function useRecordsExport(onShared?: () => void) {
 
   return {
     startExport: mutation.mutate,
+    /** True until the share sheet closes. */
     isPending: mutation.isPending,
+    isWriting: mutation.isPending && progress < 1,
     /** The running export, or the last one. */
     request: mutation.variables,
     progress,
     error: mutation.error,
+    dismissError: mutation.reset,
   };
 }
 

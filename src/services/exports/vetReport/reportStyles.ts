@@ -63,7 +63,7 @@ td:not(.fill) { overflow-wrap: normal; }
 tbody { border-bottom: 0.5pt solid ${palette.border}; break-inside: avoid; }
 tbody.long { break-inside: auto; }
 .number { text-align: right; white-space: nowrap; }
-.detail td { padding-top: 0; color: ${palette.textSecondary}; }
+.detail td { padding-top: 0; }
 </style>`,
   };
 }
