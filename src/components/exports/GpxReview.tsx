@@ -17,9 +17,9 @@ interface GpxReviewProps {
   onSaved: (flightId: string) => void;
 }
 
-export function GpxReview({ gpxFile: { name, track }, birdId, onSaved }: GpxReviewProps) {
+export function GpxReview({ gpxFile: { name, track, duplicateBirdNames }, birdId, onSaved }: GpxReviewProps) {
   const { formatCount, formatDayAndTime, formatDistance } = useFormatter();
-  const { flight, hasUsableTimes, birdsWithFlight, saveFlight, saveProgress } = useGpxFlight(track, birdId);
+  const { flight, hasUsableTimes, saveFlight, saveProgress } = useGpxFlight(track, birdId);
   const trackSummary = joinDetails([
     formatCount(track.points.length, 'point'),
     track.segmentCount > 1 && formatCount(track.segmentCount, 'segment'),
@@ -36,10 +36,10 @@ export function GpxReview({ gpxFile: { name, track }, birdId, onSaved }: GpxRevi
         saveProgress !== null && <ProgressBar label="Saving the route" fraction={saveProgress} />
       }
     >
-      {birdsWithFlight.length > 0 && (
+      {duplicateBirdNames.length > 0 && (
         <Banner
           title="Already in your log"
-          message={`This flight is saved for ${birdsWithFlight.map((bird) => bird.name).join(' and ')}. Choose another bird, or go back.`}
+          message={`This flight is saved for ${duplicateBirdNames.join(' and ')}. Choose another bird, or go back.`}
         />
       )}
       <RouteMap points={track.points} />

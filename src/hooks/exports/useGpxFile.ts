@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { listBirdsWithFlightAt } from '../../database/gpxImportQueries';
 import type { GpxTrack } from '../../models/gpxTrack';
 import { assertNoFlightInProgress } from '../../services/bulkJob';
 import { readGpxFile } from '../../services/gpx/readGpxFile';
@@ -9,6 +10,8 @@ import { useAppContext } from '../useAppContext';
 export interface GpxFile {
   name: string;
   track: GpxTrack;
+  /** The birds that already have a flight at the track's start time. */
+  duplicateBirdNames: string[];
 }
 
 /** Picks and reads a GPX file. `gpxFile` is null until one has been read. */
@@ -20,7 +23,10 @@ export function useGpxFile() {
       // Checked before the picker opens, so that a completed form is not refused.
       await assertNoFlightInProgress(database);
       const file = await files.pickFile();
-      return file && { name: file.name, track: await readGpxFile(file, setProgress) };
+      if (file === null) return null;
+      const track = await readGpxFile(file, setProgress);
+      const birds = track.timeSpan ? await listBirdsWithFlightAt(database, track.timeSpan.startedAt) : [];
+      return { name: file.name, track, duplicateBirdNames: birds.map(({ name }) => name) };
     },
     onSettled: () => setProgress(null),
     meta: { hasInlineError: true },

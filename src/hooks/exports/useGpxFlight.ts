@@ -1,7 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { listBirdsWithFlightAt } from '../../database/gpxImportQueries';
 import { createEmptyFlight, type Flight } from '../../models/flight';
 import type { GpxTrack } from '../../models/gpxTrack';
 import { importGpxFlight } from '../../services/gpx/importGpxFlight';
@@ -21,11 +19,6 @@ export function useGpxFlight(track: GpxTrack, birdId: string) {
   const { database, system } = useAppContext();
   const [{ flight, hasUsableTimes }] = useState(() => createDraft(track, system.createId(), birdId));
   const [saveProgress, setSaveProgress] = useState<number | null>(null);
-  // Only a forewarning: the save makes the same check and reports its own errors.
-  const { data: birdsWithFlight = [] } = useQuery({
-    queryKey: ['birdsWithFlightAt', flight.startedAt],
-    queryFn: () => listBirdsWithFlightAt(database, flight.startedAt),
-  });
 
   function saveFlight(reviewedFlight: Flight): Promise<void> {
     return importGpxFlight(database, reviewedFlight, track.points, setSaveProgress).finally(() =>
@@ -33,5 +26,5 @@ export function useGpxFlight(track: GpxTrack, birdId: string) {
     );
   }
 
-  return { flight, hasUsableTimes, birdsWithFlight, saveFlight, saveProgress };
+  return { flight, hasUsableTimes, saveFlight, saveProgress };
 }

@@ -152,7 +152,7 @@ it('keeps the form when the save fails, and saves on a second try', async () => 
   fakes.databaseControl.mode = 'writes fail';
   await pressButton('Save flight');
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
-  fakes.databaseControl.mode = fakes.databaseControl.modes[0] ?? 'writes fail';
+  fakes.databaseControl.mode = 'working';
   await pressButton('Save flight');
   expect(await listFlights()).toMatchObject([{ notes: 'High pitch' }]);
 });

@@ -31,7 +31,7 @@ function makeNamesUnique(birds: readonly Bird[]): Bird[] {
 
 /** Returns at least one bird. */
 export async function listExportedBirds(executor: SqlExecutor, { bird }: ExportOptions): Promise<Bird[]> {
-  const birds = makeNamesUnique(await listBirds(executor)).filter(({ id }) => !bird || id === bird.id);
+  const birds = bird ? [bird] : makeNamesUnique(await listBirds(executor));
   if (birds.length === 0) {
     throw new UserFacingError('No birds to export', 'There is nothing to export yet. Add a bird first.');
   }

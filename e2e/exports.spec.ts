@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Page } from '@playwright/test';
+
+import { findText, launchApp, loadSampleData, pickFile, pressButton, pressTab } from './actions';
+import { test } from './fixtures';
+import { buildGpx, TIMED_POINTS } from '../test/gpx';
+
+/** The browser's stand-in for the share sheet downloads the file. */
+async function shareFile(page: Page, buttonName: string | RegExp) {
+  const downloadEvent = page.waitForEvent('download');
+  await pressButton(page, buttonName);
+  const download = await downloadEvent;
+  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+}
+
+async function openSettings(page: Page) {
+  await launchApp(page);
+  await loadSampleData(page, 'One season');
+  await pressTab(page, 'Settings');
+}
+
+test('a GPX track is imported, exported and then refused as a duplicate', async ({ page }) => {
+  await openSettings(page);
+  await pressButton(page, /^Import a GPX track/);
+  await pickFile(page, 'Choose a file', { name: 'track.gpx', buffer: Buffer.from(buildGpx(TIMED_POINTS)) });
+  await pressButton(page, 'Save flight');
+  const file = await shareFile(page, 'Export route as GPX');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Import a GPX track/);
+  await pickFile(page, 'Choose a file', file);
+  await expect(findText(page, '3 points')).toBeVisible();
+  await pressButton(page, 'Save flight');
+  await expect(findText(page, 'Bracken already has a flight that starts at this time.')).toBeVisible();
+});
+
+test('the vet report fits the page width and prints', async ({ page }) => {
+  await launchApp(page);
+  await loadSampleData(page, 'Long text');
+  await pressButton(page, /^Open Lady/);
+  await pressButton(page, 'Export or import');
+  const { buffer } = await shareFile(page, /^Vet report/);
+
+  const printableWidthPx = 680;
+  const report = await page.context().newPage();
+  await report.setViewportSize({ width: printableWidthPx, height: 1000 });
+  await report.setContent(buffer.toString());
+  await expect(report.getByRole('img', { name: 'Weight chart' })).toBeVisible();
+  expect(await report.evaluate(() => document.documentElement.scrollWidth)).toBe(printableWidthPx);
+  expect((await report.pdf()).subarray(0, 4).toString()).toBe('%PDF');
+});
