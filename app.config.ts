@@ -7,6 +7,9 @@ const SLATE = '#1F282D';
 const CREAM = '#F7F2E7';
 const ACCENT = '#F5B942';
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+
 const config: ExpoConfig = {
   name: 'Tiercel',
   slug: 'tiercel',
@@ -26,6 +29,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: SLATE,
     },
+    // expo-task-manager schedules persisted jobs, which crash the process without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
@@ -50,7 +55,26 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Tiercel records your route while you log a flight. The route is stored on this phone.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        // Never requested, but App Store Connect rejects a binary that links Core Motion without it.
+        motionUsagePermission: 'Tiercel does not use motion data.',
+        // These let a recording that began in the foreground continue with the screen locked.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
+  extra: {
+    hasMapKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
 };
 
 export default config;

@@ -22,12 +22,14 @@ const databaseControl = createDatabaseControl();
 const connectivity = createFakeConnectivity();
 const files = { ...createFakeFiles(), pickFile: pickBrowserFile };
 const location = createFakeLocation();
+location.walkControl.mode = 'walking';
 const notifications = createFakeNotifications();
 const photoPicker = createFakePhotoPicker(pickBrowserPhotoBase64);
 const weatherProvider = createFakeWeather();
 
 export const controls: FakeControl[] = [
   location.control,
+  location.walkControl,
   weatherProvider.control,
   connectivity.control,
   notifications.control,

@@ -1,4 +1,7 @@
+import { useRecorder } from './flights/useRecorder';
+
 /** Returns a function to await after deleting rows, which stops a recording whose flight no longer exists. */
 export function useSyncRecording(): () => Promise<void> {
-  return async () => undefined;
+  const recorder = useRecorder();
+  return () => recorder.sync();
 }

@@ -53,3 +53,13 @@ export function applyOffset(origin: Coordinate, { eastM, northM }: Offset): Coor
     lon: wrapLongitude(origin.lon + eastM / (METRES_PER_DEGREE * Math.cos(convertToRadians(origin.lat)))),
   };
 }
+
+/** Returns the distance from `point` to the nearest point of the line segment between `start` and `end`. */
+export function getDistanceToLineM(point: Coordinate, start: Coordinate, end: Coordinate): number {
+  const target = getOffset(start, point);
+  const line = getOffset(start, end);
+  const squaredLength = line.eastM ** 2 + line.northM ** 2;
+  const dotProduct = target.eastM * line.eastM + target.northM * line.northM;
+  const fraction = squaredLength === 0 ? 0 : Math.min(1, Math.max(0, dotProduct / squaredLength));
+  return Math.hypot(target.eastM - fraction * line.eastM, target.northM - fraction * line.northM);
+}

@@ -90,7 +90,8 @@ CREATE TABLE activeRecording (
   flightId TEXT PRIMARY KEY REFERENCES flights (id) ON DELETE CASCADE,
   activeDurationMs INTEGER NOT NULL CHECK (activeDurationMs >= 0),
   lastActiveAt INTEGER NOT NULL,
-  segmentIndex INTEGER NOT NULL CHECK (segmentIndex >= 0)
+  -- JSON: the route points that end the current segment if nothing more is recorded.
+  pendingPoints TEXT NOT NULL
 ) STRICT;
 
 -- No row until a setting is changed.
