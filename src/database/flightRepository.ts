@@ -36,3 +36,10 @@ export async function listRecentQuarryTypes(executor: SqlExecutor, flightCount: 
   );
   return rows.map((row) => row.quarryType);
 }
+
+export async function getLastFlownBirdId(executor: SqlExecutor): Promise<string | null> {
+  const row = await executor.getFirst<{ birdId: string }>(
+    'SELECT birdId FROM flights ORDER BY startedAt DESC LIMIT 1',
+  );
+  return row?.birdId ?? null;
+}

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from './connection';
 import { defineTable, insertRows } from './table';
 import { type RoutePoint, routePointSchema } from '../models/flight';
+import type { OutlinePoint } from '../models/flights/routeOutline';
 
 export const ROUTE_POINT_TABLE = defineTable<RoutePoint>('routePoints', routePointSchema.shape);
 
@@ -12,5 +13,20 @@ export function listRoutePoints(executor: SqlExecutor, flightId: string): Promis
   return executor.getAll<RoutePoint>(
     `SELECT ${ROUTE_POINT_TABLE.columns.join()} FROM routePoints WHERE flightId = ? ORDER BY seq`,
     [flightId],
+  );
+}
+
+/** Returns about `maxCount` evenly spaced points of a route, with its first and last, or all if it has fewer. */
+export function sampleRoutePoints(
+  executor: SqlExecutor,
+  flightId: string,
+  maxCount: number,
+): Promise<OutlinePoint[]> {
+  return executor.getAll<OutlinePoint>(
+    `WITH route AS (SELECT max(seq) AS lastSeq FROM routePoints WHERE flightId = ?)
+     SELECT lat, lon, segmentIndex FROM route, routePoints
+     WHERE flightId = ? AND (seq % (lastSeq / CAST(? AS INTEGER) + 1) = 0 OR seq = lastSeq)
+     ORDER BY seq`,
+    [flightId, flightId, maxCount],
   );
 }

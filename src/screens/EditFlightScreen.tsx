@@ -1,5 +1,26 @@
-import { Screen } from '../components/ui/Screen';
+import { FlightForm } from '../components/flights/form/FlightForm';
+import { QueryView } from '../components/ui/QueryView';
+import { saveFlight } from '../database/flightRepository';
+import { useFlightDetail } from '../hooks/flights/useFlights';
+import { useAppContext } from '../hooks/useAppContext';
+import type { ScreenProps } from '../navigation/routes';
 
-export function EditFlightScreen() {
-  return <Screen title="EditFlight">{null}</Screen>;
+const TITLE = 'Edit flight';
+
+export function EditFlightScreen({ navigation, route }: ScreenProps<'EditFlight'>) {
+  const { database } = useAppContext();
+  return (
+    <QueryView query={useFlightDetail(route.params.flightId)} screenTitle={TITLE}>
+      {({ flight, points }) => (
+        <FlightForm
+          title={TITLE}
+          flight={flight}
+          hasTimeFields
+          hasDistanceField={points.length === 0}
+          save={(editedFlight) => saveFlight(database, editedFlight)}
+          onSaved={navigation.goBack}
+        />
+      )}
+    </QueryView>
+  );
 }

@@ -1,8 +1,8 @@
 import type { KeptFix, LocationFix } from './fix';
 import { createRouteFilter, filterFix, MAX_CLOCK_SKEW_MS, type RouteFilter } from './routeFilter';
-import { getClosingFixes } from './segment';
+import { getClosingFixes, type Segment } from './segment';
 import type { Flight, RoutePoint } from '../flight';
-import { EMPTY_OUTLINE, extendOutline, type RouteOutline } from '../flights/routeOutline';
+import { EMPTY_OUTLINE, extendOutline, type OutlinePoint, type RouteOutline } from '../flights/routeOutline';
 import { getRouteDistanceM } from '../geometry';
 
 /** A flight in progress. Every function here returns a new value and performs no I/O. */
@@ -129,4 +129,15 @@ export function extendRecording(recording: Recording, fixes: readonly LocationFi
   return [...fixes]
     .sort((first, second) => first.timestamp - second.timestamp)
     .reduce((current, fix) => addFix(current, fix, now), advanced);
+}
+
+/** Returns the points of `outline`, followed by the unfinished end of `segment`. */
+export function getLivePoints({ points }: RouteOutline, segment: Segment | null): OutlinePoint[] {
+  const lastSegmentIndex = points[points.length - 1]?.segmentIndex ?? -1;
+  const closingPoints = getClosingFixes(segment).map(({ lat, lon, startsSegment }) => ({
+    lat,
+    lon,
+    segmentIndex: lastSegmentIndex + (startsSegment ? 1 : 0),
+  }));
+  return [...points, ...closingPoints];
 }

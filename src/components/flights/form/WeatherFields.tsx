@@ -1,9 +1,11 @@
+import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { WEATHER_CONDITIONS, WIND_DIRECTIONS } from '../../../data/weather';
 import type { FlightFormControl } from '../../../hooks/flights/useFlightForm';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPEED_UNITS, TEMPERATURE_UNITS } from '../../../models/flights/flightUnits';
+import { mergeSuggestions } from '../../../utils/text';
 import { ChoiceField } from '../../form/ChoiceField';
 import { TextField } from '../../form/TextField';
 import { AppText } from '../../ui/AppText';
@@ -16,6 +18,9 @@ const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' :
 
 export function WeatherFields({ control, hint }: { control: FlightFormControl; hint?: string }) {
   const { distanceUnit } = useFormatter();
+  // A fetched or restored direction may be finer than the eight offered, such as SSW.
+  const windDirection = useWatch({ control, name: 'weatherWindDir' });
+  const windDirections = mergeSuggestions(WIND_DIRECTIONS, windDirection ? [windDirection] : []);
   return (
     <Card label="Weather">
       {hint !== undefined && (
@@ -56,7 +61,7 @@ export function WeatherFields({ control, hint }: { control: FlightFormControl; h
         control={control}
         name="weatherWindDir"
         label="Wind from"
-        options={createOptions(WIND_DIRECTIONS)}
+        options={createOptions(windDirections)}
         isOptional
       />
     </Card>
