@@ -60,7 +60,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
         <EmptyState
           icon="backup-restore"
           title="Restore a backup"
-          message="Choose a Tiercel backup or JSON export. You will see what it adds first, and nothing on this phone is deleted."
+          message="Choose a Tiercel backup or JSON export. You see a preview first, and nothing on this phone is deleted."
         />
       )}
       {preview.isError && (

@@ -15,10 +15,10 @@ export function BackupPrompt() {
         <Banner
           icon="content-save-alert-outline"
           title="Time for a backup"
-          message={`Some entries have gone ${BACKUP_PROMPT_DAYS} days without one.`}
+          message={`Entries over ${BACKUP_PROMPT_DAYS} days old are not backed up. A lost phone would take them with it.`}
           onDismiss={dismiss}
         >
-          <Button isCompact variant="secondary" label="Back up now" onPress={() => setIsSheetOpen(true)} />
+          <Button isCompact label="Back up now" onPress={() => setIsSheetOpen(true)} />
         </Banner>
       )}
       {isSheetOpen && <BackupSheet onClose={() => setIsSheetOpen(false)} />}

@@ -25,7 +25,7 @@ export function BackupSection() {
         <ListRow
           icon="backup-restore"
           title="Restore"
-          subtitle="From a backup or a JSON export"
+          subtitle="From a ZIP or JSON file"
           onPress={() => navigation.navigate('Restore')}
         />
         <ListRow

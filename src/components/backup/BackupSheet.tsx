@@ -1,5 +1,4 @@
-import { JobButton } from './JobButton';
-import { SnapshotOverview } from './SnapshotOverview';
+import { SnapshotSheet } from './SnapshotSheet';
 import { useBackupFlow } from '../../hooks/useBackup';
 import { showToast } from '../../utils/toast';
 import { SaveErrorBanner } from '../form/SaveErrorBanner';
@@ -20,21 +19,14 @@ export function BackupSheet({ onClose }: { onClose: () => void }) {
 
   if (file === undefined) {
     return (
-      <Sheet
+      <SnapshotSheet
         title="Back up"
-        onClose={creation.isPending ? undefined : onClose}
-        footer={
-          <JobButton
-            label="Create backup"
-            progressLabel="Writing the backup"
-            job={creation}
-            onPress={() => creation.mutate()}
-          />
-        }
-      >
-        <SaveErrorBanner error={creation.error} />
-        <SnapshotOverview description="One ZIP file with every bird, entry, route and photo. Keep it somewhere other than this phone, such as a cloud drive or a computer." />
-      </Sheet>
+        description="One ZIP file with every bird, entry, route and photo. Keep it somewhere other than this phone, such as a cloud drive or a computer."
+        buttonLabel="Create backup"
+        job={creation}
+        onStart={() => creation.mutate()}
+        onClose={onClose}
+      />
     );
   }
   return (

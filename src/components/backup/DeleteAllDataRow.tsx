@@ -45,7 +45,7 @@ export function DeleteAllDataRow() {
       <ListRow
         icon="delete-outline"
         title="Delete all data"
-        subtitle={deletion.isPending ? 'Deleting…' : 'Every bird, entry and setting'}
+        subtitle={deletion.isPending ? 'Deleting…' : 'Birds, entries, settings'}
         isDestructive
         disabled={deletion.isPending}
         onPress={() => confirmDeletion().catch(showErrorToast)}

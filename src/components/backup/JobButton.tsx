@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { BUTTON_HEIGHT } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import type { IconName } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 
 interface JobButtonProps {
   label: string;
   progressLabel: string;
-  icon?: IconName;
+  disabled?: boolean;
   job: { isPending: boolean; fraction: number };
   onPress: () => void;
 }

@@ -15,7 +15,7 @@ export function RestorePreview({ fileName, summary }: { fileName: string; summar
         <AppText variant="bodyStrong">{fileName}</AppText>
         <AppText variant="detail" color="textSecondary">
           {summary.areSettingsRestored
-            ? 'Your units and reminders will be restored too.'
+            ? 'Your settings are restored too.'
             : 'Nothing on this phone is deleted, and your settings stay as they are. Where both have the same record, the later edit is kept.'}
         </AppText>
       </Card>

@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { flushUpdates, pressButton } from '../../../../test/actions';
+import { buildBird, buildWeightLog } from '../../../../test/records';
+import { renderApp, TEST_NOW } from '../../../../test/renderApp';
+
+const PROMPT_TITLE = 'Time for a backup';
+
+async function launchWithEntry(ageDays: number) {
+  const updatedAt = TEST_NOW - ageDays * 86_400_000;
+  const app = await renderApp({
+    birds: [buildBird()],
+    weightLogs: [buildWeightLog({ loggedAt: updatedAt, updatedAt })],
+  });
+  // The prompt's query starts only once the Dashboard has loaded.
+  await flushUpdates();
+  return app;
+}
+
+it('is absent while every entry is recent', async () => {
+  await launchWithEntry(29);
+  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+});
+
+it('appears when an entry has gone 30 days without a backup', async () => {
+  await launchWithEntry(30);
+  expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+});
+
+it('stays dismissed after a restart', async () => {
+  const { restart } = await launchWithEntry(30);
+  await pressButton('Dismiss');
+  await restart();
+  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+});
+
+it('goes away once a backup is confirmed', async () => {
+  await launchWithEntry(30);
+  await pressButton('Back up now');
+  await pressButton('Create backup');
+  await pressButton('Yes, it is saved');
+  expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+});

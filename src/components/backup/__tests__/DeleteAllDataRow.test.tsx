@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressDialogButton, pressTab } from '../../../../test/actions';
+import { buildBird, buildFlight, buildWeightLog } from '../../../../test/records';
+import { renderApp } from '../../../../test/renderApp';
+import { listBirds } from '../../../database/birdRepository';
+
+async function openConfirmation() {
+  const app = await renderApp({
+    birds: [buildBird()],
+    weightLogs: [buildWeightLog()],
+    flights: [buildFlight()],
+    settings: { weightUnit: 'oz' },
+  });
+  await pressTab('Settings');
+  await pressButton(/^Delete all data/);
+  return app;
+}
+
+it('says what goes, and that there is no backup', async () => {
+  await openConfirmation();
+  expect(screen.getByText(/deletes 1 bird and 2 entries.*No backup yet/s)).toBeOnTheScreen();
+});
+
+it('deletes nothing when cancelled', async () => {
+  const { database } = await openConfirmation();
+  await pressDialogButton('Cancel');
+  expect(await listBirds(database)).toHaveLength(1);
+});
+
+it('makes a backup first on request, and deletes nothing', async () => {
+  const { database, fakes } = await openConfirmation();
+  await pressDialogButton('Back up first');
+  await pressButton('Create backup');
+  await pressButton('Yes, it is saved');
+  expect(fakes.sharing.sharedFiles).toHaveLength(1);
+  expect(await listBirds(database)).toHaveLength(1);
+});
+
+it('returns the Dashboard to its empty state', async () => {
+  await openConfirmation();
+  await pressDialogButton('Delete everything');
+  await pressTab('Dashboard');
+  expect(screen.getByText('No birds yet')).toBeOnTheScreen();
+});
+
+it('resets the settings', async () => {
+  await openConfirmation();
+  await pressDialogButton('Delete everything');
+  expect(screen.getByRole('radio', { name: 'g' })).toBeChecked();
+});
+
+it('keeps the records and reports the error when the write fails', async () => {
+  const { database, fakes } = await openConfirmation();
+  fakes.databaseControl.mode = 'writes fail';
+  await pressDialogButton('Delete everything');
+  expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+  expect(await listBirds(database)).toHaveLength(1);
+});
