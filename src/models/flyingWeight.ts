@@ -25,7 +25,7 @@ export interface FlyingWeight {
   mostSuccessfulBin: WeightBin | null;
 }
 
-const BIN_COUNT = 7;
+const BIN_COUNT = 6;
 /** This fraction of the samples at each extreme does not widen the bins. */
 const OUTLIER_FRACTION = 0.1;
 const MIN_RADIUS_G = 4;

@@ -96,7 +96,7 @@ function buildWeightAxis(options: WeightChartOptions, top: number, bottom: numbe
   return { getY, ticks };
 }
 
-/** Labels both ends of the time axis, and its middle if that has room and is another day. */
+/** Labels both ends of the time axis, and its middle if that label has room and repeats neither. */
 function buildTimeLabels(
   [firstAt, lastAt]: [number, number],
   { left, right }: WeightChartGeometry['plot'],

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { preventUnitBreaks } from '../../utils/nonBreakingUnits';
 import { AppText } from '../ui/AppText';
 
 export interface Headline {
@@ -11,9 +12,9 @@ export interface Headline {
 export function CardHeadline({ title, detail }: Headline) {
   return (
     <View style={styles.headline}>
-      <AppText variant="heading">{title}</AppText>
+      <AppText variant="heading">{preventUnitBreaks(title)}</AppText>
       <AppText variant="detail" color="textSecondary">
-        {detail}
+        {preventUnitBreaks(detail)}
       </AppText>
     </View>
   );

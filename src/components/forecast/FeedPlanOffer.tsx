@@ -6,6 +6,7 @@ import { getBand } from '../../models/band';
 import type { Bird } from '../../models/bird';
 import { getUserMessage } from '../../models/errors';
 import { type IdentifiedWeighIn, planFeedForWeighIn } from '../../models/forecast/forecast';
+import { preventUnitBreaks } from '../../utils/nonBreakingUnits';
 import { Banner } from '../ui/Banner';
 import { Chip } from '../ui/Chip';
 import { ENTRY_ICONS } from '../ui/Icon';
@@ -33,7 +34,7 @@ export function FeedPlanOffer({ bird, weighIn, onAccept }: FeedPlanOfferProps) {
     <Banner
       icon={ENTRY_ICONS.feed}
       title={title}
-      message={plan.limit ? `${detail} ${LIMIT_TEXTS[plan.limit]}` : detail}
+      message={preventUnitBreaks(plan.limit ? `${detail} ${LIMIT_TEXTS[plan.limit]}` : detail)}
     >
       {plan.advice === 'feed' && (
         <Chip

@@ -11,7 +11,6 @@ import {
   getLossRatePart,
   LIMIT_TEXTS,
 } from './forecastText';
-import { useForecastRecords } from '../../hooks/useForecast';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { getBand } from '../../models/band';
@@ -23,8 +22,9 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { ENTRY_ICONS } from '../ui/Icon';
-import { QueryView } from '../ui/QueryView';
 import { type Stat, StatRow } from '../ui/StatRow';
+
+const CARD_LABEL = 'Forecast and feed plan';
 
 function listStats({ lossGPerHour, usualError, intervals }: Forecast, formatter: Formatter): Stat[] {
   // A forecast is never exact, so the error is shown as at least one gram.
@@ -49,7 +49,7 @@ function AddFeedButton({ birdId }: { birdId: string }) {
   );
 }
 
-function ForecastContent({ bird, records }: { bird: Bird; records: ForecastRecords }) {
+export function ForecastCard({ bird, records }: { bird: Bird; records: ForecastRecords }) {
   const formatter = useFormatter();
   const now = useNow();
   const [isWorkingOpen, setIsWorkingOpen] = useState(false);
@@ -57,16 +57,16 @@ function ForecastContent({ bird, records }: { bird: Bird; records: ForecastRecor
 
   if (result.forecast === null) {
     return (
-      <>
+      <Card label={CARD_LABEL}>
         <CardHeadline {...describeMissingHistory(result.usableIntervalCount, formatter)} />
         <AddFeedButton birdId={bird.id} />
-      </>
+      </Card>
     );
   }
   const { forecast } = result;
   const { weighIn, prediction, plan, blocker } = forecast;
   return (
-    <>
+    <Card label={CARD_LABEL}>
       <CardHeadline {...(plan ? describePlan(plan, weighIn, formatter) : BLOCKER_HEADLINES[blocker])} />
       {plan?.limit && <Banner icon="shield-check-outline" title={LIMIT_TEXTS[plan.limit]} />}
       <StatRow stats={listStats(forecast, formatter)} />
@@ -76,16 +76,6 @@ function ForecastContent({ bird, records }: { bird: Bird; records: ForecastRecor
         <Button variant="text" label="See working" onPress={() => setIsWorkingOpen(true)} />
       </ButtonRow>
       {isWorkingOpen && <ForecastWorkingSheet forecast={forecast} onClose={() => setIsWorkingOpen(false)} />}
-    </>
-  );
-}
-
-export function ForecastCard({ bird }: { bird: Bird }) {
-  return (
-    <Card label="Forecast and feed plan">
-      <QueryView query={useForecastRecords(bird.id)}>
-        {(records) => <ForecastContent bird={bird} records={records} />}
-      </QueryView>
     </Card>
   );
 }

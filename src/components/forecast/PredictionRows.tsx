@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { describeBandPeriod, formatTimePhrase } from './forecastText';
+import { describeBandPeriod } from './forecastText';
 import { useSaveChosenTime } from '../../hooks/useForecast';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
@@ -30,7 +30,7 @@ export function PredictionRows({ bird, weighIn, prediction, now }: PredictionRow
   const horizonEnd = getHorizonEnd(weighIn);
   const bandText =
     prediction.bandPeriod && describeBandPeriod(prediction.bandPeriod, weighIn, now, formatter);
-  const timeError = `Choose a time between now and ${formatTimePhrase(horizonEnd, formatter)}.`;
+  const timeError = `Choose a time between now and ${formatter.formatDayMonth(horizonEnd)} at ${formatter.formatTime(horizonEnd)}.`;
 
   function chooseTime(at: number) {
     const isInRange = at >= now && at <= horizonEnd;
@@ -41,7 +41,7 @@ export function PredictionRows({ bird, weighIn, prediction, now }: PredictionRow
   return (
     <View style={styles.rows}>
       <DateTimeRow
-        label="Forecast for"
+        label="Forecast time"
         value={prediction.at}
         onChange={chooseTime}
         getMaximum={() => horizonEnd}

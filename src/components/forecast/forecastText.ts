@@ -87,7 +87,7 @@ export function getLossRatePart(
 export function describePlan(plan: FeedPlan, { feedG }: WeighIn, formatter: Formatter): Headline {
   const { formatAmount, formatWeight } = formatter;
   const target = `${formatWeight(plan.targetG)} ${formatTimePhrase(plan.targetAt, formatter)}`;
-  const loggedFeed = feedG ? ` ${formatAmount(feedG)} is already logged.` : '';
+  const loggedFeed = feedG ? ` Fed so far: ${formatAmount(feedG)}.` : '';
   switch (plan.advice) {
     case 'feed':
       return {
@@ -101,7 +101,7 @@ export function describePlan(plan: FeedPlan, { feedG }: WeighIn, formatter: Form
       };
     case 'fullRation':
       return {
-        title: 'Feed a full ration and weigh again',
+        title: `${feedG ? 'Top up to' : 'Feed'} a full ration and weigh again`,
         detail:
           `To weigh ${target} would take more than the largest feed on record, ` +
           `${formatAmount(plan.largestFeedG)}.${loggedFeed}`,
@@ -118,7 +118,7 @@ export function describeBandPeriod(
   const horizonEnd = getHorizonEnd(weighIn);
   const departure =
     leavesAt > horizonEnd
-      ? 'Above its minimum to the end of the forecast'
+      ? `Still in band ${formatTimePhrase(horizonEnd, formatter)}`
       : `Under its minimum from ${formatTimePhrase(leavesAt, formatter)}`;
   if (entersAt > horizonEnd) {
     return { title: 'Stays over its band', detail: `For at least ${HORIZON_HOURS} hours after the weigh-in` };

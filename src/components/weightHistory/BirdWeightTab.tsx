@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { FlyingWeightCard } from './FlyingWeightCard';
 import { TargetLabel } from './TargetLabel';
 import { WeightChartCard } from './WeightChartCard';
-import { useWeightHistory } from '../../hooks/useWeightHistory';
+import { useForecastRecords } from '../../hooks/useForecast';
+import { useFlyingWeight, useWeightHistory } from '../../hooks/useWeightHistory';
 import type { Bird } from '../../models/bird';
-import type { ChartRange } from '../../models/weightHistory';
+import type { ChartRange, WeightHistory } from '../../models/weightHistory';
 import { ForecastCard } from '../forecast/ForecastCard';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,27 +20,35 @@ function NoWeightsCard({ bird }: { bird: Bird }) {
       : 'No weights were logged for this bird.';
   return (
     <Card>
-      <TargetLabel targets={bird} isCentered />
-      <EmptyState icon={ENTRY_ICONS.weight} title="No weights yet" message={message} />
+      <EmptyState icon={ENTRY_ICONS.weight} title="No weights yet" message={message}>
+        <TargetLabel targets={bird} isCentered />
+      </EmptyState>
     </Card>
   );
 }
 
 export function BirdWeightTab({ bird }: { bird: Bird }) {
   const [range, setRange] = useState<ChartRange>('last30');
-  return (
-    <QueryView query={useWeightHistory(bird.id, range)}>
-      {(history) =>
-        history.weightCount === 0 ? (
-          <NoWeightsCard bird={bird} />
-        ) : (
-          <>
-            <WeightChartCard targets={bird} history={history} range={range} onRangeChange={setRange} />
-            {bird.archivedAt === null && <ForecastCard bird={bird} />}
-            <FlyingWeightCard bird={bird} />
-          </>
-        )
-      }
-    </QueryView>
-  );
+  const historyQuery = useWeightHistory(bird.id, range);
+  // Started here rather than in their cards, so that they do not wait for the chart to render.
+  const forecastQuery = useForecastRecords(bird.id);
+  const flyingWeightQuery = useFlyingWeight(bird.id);
+
+  function renderCards(history: WeightHistory) {
+    if (history.weightCount === 0) return <NoWeightsCard bird={bird} />;
+    return (
+      <>
+        <WeightChartCard targets={bird} history={history} range={range} onRangeChange={setRange} />
+        {bird.archivedAt === null && (
+          <QueryView query={forecastQuery}>
+            {(records) => <ForecastCard bird={bird} records={records} />}
+          </QueryView>
+        )}
+        <QueryView query={flyingWeightQuery}>
+          {(flyingWeight) => <FlyingWeightCard targets={bird} flyingWeight={flyingWeight} />}
+        </QueryView>
+      </>
+    );
+  }
+  return <QueryView query={historyQuery}>{renderCards}</QueryView>;
 }

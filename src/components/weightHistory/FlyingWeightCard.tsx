@@ -1,13 +1,11 @@
 import { FlyingWeightPlot } from './FlyingWeightPlot';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useFlyingWeight } from '../../hooks/useWeightHistory';
 import { getBand } from '../../models/band';
-import type { Bird } from '../../models/bird';
+import type { WeightTargets } from '../../models/bird';
 import type { FlyingWeight } from '../../models/flyingWeight';
 import type { Formatter } from '../../utils/formatter';
 import { CardHeadline } from '../forecast/CardHeadline';
 import { Card } from '../ui/Card';
-import { QueryView } from '../ui/QueryView';
 
 function describeFlyingWeight(
   { bins, keenestBin, mostSuccessfulBin: successBin }: FlyingWeight,
@@ -28,18 +26,17 @@ function describeFlyingWeight(
   };
 }
 
-export function FlyingWeightCard({ bird }: { bird: Bird }) {
-  const formatter = useFormatter();
+export function FlyingWeightCard({
+  targets,
+  flyingWeight,
+}: {
+  targets: WeightTargets;
+  flyingWeight: FlyingWeight;
+}) {
   return (
     <Card label="Flying weight">
-      <QueryView query={useFlyingWeight(bird.id)}>
-        {(flyingWeight) => (
-          <>
-            <CardHeadline {...describeFlyingWeight(flyingWeight, formatter)} />
-            {flyingWeight.bins.length > 0 && <FlyingWeightPlot {...flyingWeight} band={getBand(bird)} />}
-          </>
-        )}
-      </QueryView>
+      <CardHeadline {...describeFlyingWeight(flyingWeight, useFormatter())} />
+      {flyingWeight.bins.length > 0 && <FlyingWeightPlot {...flyingWeight} band={getBand(targets)} />}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { WeightTargets } from '../../models/bird';
 import { type ChartRange, getWeightExtent, type WeightHistory } from '../../models/weightHistory';
 import { spacing } from '../../theme/tokens';
+import { preventUnitBreaks } from '../../utils/nonBreakingUnits';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -50,14 +51,16 @@ export function WeightChartCard({ targets, history, range, onRangeChange }: Weig
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <QuantityText parts={getWeightParts(last.weightG)} />
-        <BandBadge weightG={last.weightG} targets={targets} />
-        <TargetLabel targets={targets} style={styles.target} />
+        <View style={styles.lastWeight}>
+          <QuantityText parts={getWeightParts(last.weightG)} />
+          <BandBadge weightG={last.weightG} targets={targets} />
+        </View>
+        <TargetLabel targets={targets} />
       </View>
       <WeightChart points={points} targets={targets} label={`Weight chart: ${description}`} />
       <SegmentedControl label="Chart range" options={RANGE_OPTIONS} value={range} onChange={onRangeChange} />
       <AppText variant="caption" color="textSecondary" isCentered>
-        {summary}
+        {preventUnitBreaks(summary)}
       </AppText>
     </Card>
   );
@@ -65,6 +68,19 @@ export function WeightChartCard({ targets, history, range, onRangeChange }: Weig
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.ms },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  target: { marginLeft: 'auto' },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  lastWeight: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
 });
