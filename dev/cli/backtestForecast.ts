@@ -1,0 +1,7 @@
+import { runCommand } from './runCommand';
+import { backtestFile } from '../forecast/backtest';
+
+runCommand(async ([filePath, ...surplusArguments]) => {
+  if (filePath === undefined || surplusArguments.length > 0) throw new Error('Usage: backtest-forecast FILE');
+  return backtestFile(filePath);
+});
