@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../../../test/actions';
+import { buildBird } from '../../../../test/records';
+import { renderApp } from '../../../../test/renderApp';
+import { buildWeighIn } from '../../../../test/weighIns';
+import { saveWeightLog } from '../../../database/weightLogRepository';
+
+const NOTICE = /consider seeing a vet/;
+
+function renderWeightLoss(hourOffset = 0) {
+  const weightLogs = [buildWeighIn(hourOffset - 48, 200), buildWeighIn(hourOffset, 188)];
+  return renderApp({ birds: [buildBird()], weightLogs });
+}
+
+it('shows the loss on the Dashboard card', async () => {
+  await renderWeightLoss();
+  expect(screen.getByText('Down 6% from 200 g on 12 Jan')).toBeOnTheScreen();
+});
+
+it('shows nothing for a loss from last month', async () => {
+  await renderWeightLoss(-30 * 24);
+  expect(screen.queryByText(NOTICE)).toBeNull();
+});
+
+it('stays dismissed after a restart', async () => {
+  const { restart } = await renderWeightLoss();
+  await pressButton('Dismiss');
+  await restart();
+  expect(screen.queryByText(NOTICE)).toBeNull();
+});
+
+it('returns after a dismissal when the bird loses more', async () => {
+  const { database, restart } = await renderWeightLoss();
+  await pressButton('Dismiss');
+  await restart(() => saveWeightLog(database, buildWeighIn(2, 185)));
+  expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+});
