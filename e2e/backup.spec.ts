@@ -19,7 +19,7 @@ test('a backup brings back every record after Delete all data', async ({ page })
 
   await launchApp(page);
   await pressButton(page, 'Restore a backup');
-  await pickFile(page, 'Choose file', backup);
+  await pickFile(page, 'Choose a file', backup);
   await pressButton(page, 'Restore');
   await pressButton(page, 'Done');
   await expect(findText(page, 'Bracken')).toBeVisible();
@@ -44,7 +44,7 @@ test('expo-sqlite exports every digit of a restored double', async ({ page }) =>
   };
   await launchApp(page);
   await pressButton(page, 'Restore a backup');
-  await pickFile(page, 'Choose file', {
+  await pickFile(page, 'Choose a file', {
     name: 'records.json',
     buffer: Buffer.from(JSON.stringify(document)),
   });
@@ -63,6 +63,6 @@ test('a truncated backup is refused with its cause', async ({ page }) => {
   const { name, buffer } = await downloadBackup(page);
   await pressButton(page, 'Close');
   await pressButton(page, /^Restore From/);
-  await pickFile(page, 'Choose file', { name, buffer: buffer.subarray(0, -100) });
+  await pickFile(page, 'Choose a file', { name, buffer: buffer.subarray(0, -100) });
   await expect(findText(page, /This backup is incomplete/)).toBeVisible();
 });

@@ -62,7 +62,7 @@ test('restore', async ({ page }) => {
   await launchApp(page);
   await pressButton(page, 'Restore a backup');
   await captureScreen(page, 'restore-empty');
-  await previewFile(page, 'Choose file', { ...backup, buffer: backup.buffer.subarray(0, 500) });
+  await previewFile(page, 'Choose a file', { ...backup, buffer: backup.buffer.subarray(0, 500) });
   await captureScreen(page, 'restore-refused');
   await previewFile(page, 'Choose another file', backup);
   await captureScreen(page, 'restore-preview');
@@ -76,7 +76,7 @@ test('restore', async ({ page }) => {
   await pressButton(page, 'Done');
   await pressTab(page, 'Settings');
   await pressButton(page, /^Restore From/);
-  await previewFile(page, 'Choose file', backup);
+  await previewFile(page, 'Choose a file', backup);
   await captureScreen(page, 'restore-unchanged');
 });
 
@@ -95,7 +95,7 @@ test('restore with long text', async ({ page }) => {
     }
   }
   await pressButton(page, /^Restore From/);
-  await previewFile(page, 'Choose file', {
+  await previewFile(page, 'Choose a file', {
     name: 'Tiercel-records-2027-01-14 (copy from the old phone, edited).json',
     buffer: Buffer.from(JSON.stringify(document)),
   });

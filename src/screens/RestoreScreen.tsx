@@ -79,7 +79,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
       )}
     </>,
     <JobButton
-      label={preview.isIdle ? 'Choose file' : 'Choose another file'}
+      label={preview.isIdle ? 'Choose a file' : 'Choose another file'}
       progressLabel="Checking the file"
       job={preview}
       onPress={pickFile}

@@ -33,7 +33,7 @@ async function openRestore(records: TestRecords = {}) {
 async function previewFile(bytes: Uint8Array, records?: TestRecords) {
   const app = await openRestore(records);
   app.fakes.files.pickQueue.push(createMemoryFile('backup.zip', bytes));
-  await pressButton('Choose file');
+  await pressButton('Choose a file');
   return app;
 }
 
@@ -42,17 +42,24 @@ it('restores from the empty Dashboard, and shows the bird in the restored unit',
   const { fakes } = await renderApp();
   fakes.files.pickQueue.push(file);
   await pressButton('Restore a backup');
-  await pressButton('Choose file');
+  await pressButton('Choose a file');
   await pressButton('Restore');
   await pressButton('Done');
   expect(screen.getByText('Kestrel A')).toBeOnTheScreen();
   expect(screen.getByText('7.05 oz')).toBeOnTheScreen();
 });
 
+it('schedules a restored reminder', async () => {
+  const settings = { weightReminderOn: true, weightReminderTime: '06:30' };
+  const { fakes } = await previewFile(await buildBackupZip({ ...BACKUP, settings }));
+  await pressButton('Restore');
+  expect([...fakes.notifications.schedules.values()]).toMatchObject([{ hour: 6, minute: 30 }]);
+});
+
 it('stays on the first step when the picker is cancelled', async () => {
   await openRestore();
-  await pressButton('Choose file');
-  expect(screen.getByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
+  await pressButton('Choose a file');
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });
 
 it('previews what is added to each bird', async () => {

@@ -30,18 +30,19 @@ async function mergeTable(
 ): Promise<void> {
   const table = RECORD_TABLES[tableName] as Table<Entry>;
   const initialLastRowId = await getLastRowId(transaction, tableName);
+  const wasEmpty = initialLastRowId === 0;
 
   await readRecords(tableName, async (entries) => {
     const ids = entries.map(({ id }) => id);
-    const storedVersions = await getStoredVersions(transaction, tableName, ids);
+    const storedVersions = wasEmpty ? null : await getStoredVersions(transaction, tableName, ids);
     const entriesByChange: EntriesByChange = { added: [], updated: [], unchanged: [] };
     for (const entry of entries) {
       const birdChanges = changesByBirdId.get(entry.birdId);
       if (birdChanges === undefined) {
         throw createRefusal('corrupted', `${tableName} refers to unknown birdId ${entry.birdId}`);
       }
-      const stored = storedVersions.get(entry.id);
-      // A later rowid was inserted from an earlier page. Within a page, the primary key refuses a repeat.
+      const stored = storedVersions?.get(entry.id);
+      // A later rowid was inserted from an earlier page. The primary key refuses any other repeated insert.
       if (stored !== undefined && stored.rowId > initialLastRowId) {
         throw createRefusal('corrupted', `${tableName} repeats id ${entry.id}`);
       }

@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, pressButton } from '../../../../test/actions';
+import { pressButton } from '../../../../test/actions';
 import { buildBird, buildWeightLog } from '../../../../test/records';
 import { renderApp, TEST_NOW } from '../../../../test/renderApp';
 
 const PROMPT_TITLE = 'Time for a backup';
 
-async function launchWithEntry(ageDays: number) {
+function launchWithEntry(ageDays: number) {
   const updatedAt = TEST_NOW - ageDays * 86_400_000;
-  const app = await renderApp({
+  return renderApp({
     birds: [buildBird()],
     weightLogs: [buildWeightLog({ loggedAt: updatedAt, updatedAt })],
   });
-  // The prompt's query starts only once the Dashboard has loaded.
-  await flushUpdates();
-  return app;
 }
 
 it('is absent while every entry is recent', async () => {

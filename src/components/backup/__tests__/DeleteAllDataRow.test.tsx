@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressDialogButton, pressTab } from '../../../../test/actions';
+import { renderRecording } from '../../../../test/flights';
 import { buildBird, buildFlight, buildWeightLog } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 import { listBirds } from '../../../database/birdRepository';
@@ -10,7 +11,7 @@ async function openConfirmation() {
     birds: [buildBird()],
     weightLogs: [buildWeightLog()],
     flights: [buildFlight()],
-    settings: { weightUnit: 'oz' },
+    settings: { weightUnit: 'oz', weightReminderOn: true },
   });
   await pressTab('Settings');
   await pressButton(/^Delete all data/);
@@ -48,6 +49,23 @@ it('resets the settings', async () => {
   await openConfirmation();
   await pressDialogButton('Delete everything');
   expect(screen.getByRole('radio', { name: 'g' })).toBeChecked();
+});
+
+it('cancels the reminders', async () => {
+  const { fakes } = await openConfirmation();
+  expect(fakes.notifications.schedules.size).toBe(1);
+  await pressDialogButton('Delete everything');
+  expect(fakes.notifications.schedules.size).toBe(0);
+});
+
+it('stops a recording', async () => {
+  const { fakes } = await renderRecording();
+  await pressButton('Back');
+  await pressTab('Settings');
+  await pressButton(/^Delete all data/);
+  expect(fakes.location.isUpdating()).toBe(true);
+  await pressDialogButton('Delete everything');
+  expect(fakes.location.isUpdating()).toBe(false);
 });
 
 it('keeps the records and reports the error when the write fails', async () => {
