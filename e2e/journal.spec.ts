@@ -22,8 +22,8 @@ async function openTenYearJournal(page: Page) {
 async function jumpToSeptember2019(page: Page) {
   await pressButton(page, 'Calendar');
   await pressButton(page, /choose another month/);
-  await selectOption(page, '2019');
-  await selectOption(page, 'September 2019');
+  await selectOption(page, 'Year: 2019');
+  await selectOption(page, /^Month: Sep/);
   await pressButton(page, /12 September 2019: .*Weight/);
 }
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   enterText,
+  findText,
   launchApp,
   loadSampleData,
   pressButton,
@@ -30,18 +31,20 @@ test('journal', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Calendar');
   await pressButton(page, /choose another month/);
-  await selectOption(page, '2019');
+  await selectOption(page, 'Year: 2019');
   await captureScreen(page, 'journal-month-picker');
-  await selectOption(page, 'September 2019');
+  await selectOption(page, /^Month: Sep/);
   await captureScreen(page, 'journal-calendar');
   await pressButton(page, /12 September 2019: /);
   await captureScreen(page, 'journal-jump');
   await enterText(page, 'Search the journal', 'hedge');
   await captureScreen(page, 'journal-search');
   await enterText(page, 'Search the journal', 'frounce');
+  await findText(page, 'No matches').waitFor();
   await captureScreen(page, 'journal-search-empty');
   await setFakeMode(page, 'Database', 'reads fail');
   await pressButton(page, 'Clear search');
+  await findText(page, 'Could not load this').waitFor();
   await captureScreen(page, 'journal-error');
 });
 

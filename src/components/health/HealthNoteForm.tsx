@@ -1,11 +1,8 @@
-import { Controller } from 'react-hook-form';
-
-import { WellnessField } from './WellnessField';
 import { type HealthNoteFormOptions, useHealthNoteForm } from '../../hooks/useHealthNoteForm';
 import type { Bird } from '../../models/bird';
-import { MOLT_STAGES, PLUMAGES } from '../../models/healthNote';
+import { MOLT_STAGES, PLUMAGES, WELLNESS_LABELS } from '../../models/healthNote';
 import { BirdPicker } from '../birds/BirdPicker';
-import { ChoiceField } from '../form/ChoiceField';
+import { OptionGridField } from '../form/OptionGridField';
 import { PastTimeField } from '../form/PastTimeField';
 import { SaveErrorBanner } from '../form/SaveErrorBanner';
 import { TextField } from '../form/TextField';
@@ -14,6 +11,11 @@ import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 import { createOptions } from '../ui/SegmentedControl';
 
+const WELLNESS_OPTIONS = WELLNESS_LABELS.map((caption, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+  caption,
+}));
 const PLUMAGE_OPTIONS = createOptions(PLUMAGES);
 const MOLT_STAGE_OPTIONS = createOptions(MOLT_STAGES);
 
@@ -35,15 +37,21 @@ export function HealthNoteForm({ title, birds, ...options }: HealthNoteFormProps
       <Card isList>
         <PastTimeField control={control} name="notedAt" label="Noted at" />
       </Card>
-      <Controller
+      <OptionGridField
         control={control}
         name="wellness"
-        render={({ field, fieldState }) => (
-          <WellnessField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        )}
+        label="Wellness"
+        options={WELLNESS_OPTIONS}
+        columnCount={5}
       />
-      <ChoiceField control={control} name="plumage" label="Plumage" options={PLUMAGE_OPTIONS} />
-      <ChoiceField control={control} name="moltStage" label="Molt stage" options={MOLT_STAGE_OPTIONS} />
+      <OptionGridField
+        control={control}
+        name="plumage"
+        label="Plumage"
+        options={PLUMAGE_OPTIONS}
+        columnCount={2}
+      />
+      <OptionGridField control={control} name="moltStage" label="Molt stage" options={MOLT_STAGE_OPTIONS} />
       <TextField
         control={control}
         name="notes"

@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
 const TILE_LABELS = { flight: 'Flights', weight: 'Weight/feed logs', health: 'Health events' };
-const MIN_LONG_COUNT = 10_000;
+const MIN_LONG_COUNT = 1000;
 
 export function EntryCountTiles({ counts }: { counts: EntryCounts }) {
   const { formatInteger } = useFormatter();
@@ -19,7 +19,12 @@ export function EntryCountTiles({ counts }: { counts: EntryCounts }) {
         const countText = formatInteger(counts[kind]);
         return (
           <Card key={kind} accessible aria-label={`${TILE_LABELS[kind]}: ${countText}`} style={styles.tile}>
-            <AppText variant={hasLongCount ? 'title' : 'largeTitle'} isCompact>
+            <AppText
+              variant={hasLongCount ? 'title' : 'largeTitle'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              isCompact
+            >
               {countText}
             </AppText>
             <AppText variant="caption" color="textSecondary" isCompact>
@@ -34,5 +39,5 @@ export function EntryCountTiles({ counts }: { counts: EntryCounts }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flexGrow: 1, flexShrink: 1, minWidth: '24%', gap: 0, padding: spacing.ms },
+  tile: { flex: 1, gap: 0, padding: spacing.ms, paddingRight: spacing.xs },
 });

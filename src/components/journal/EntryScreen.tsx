@@ -14,7 +14,8 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 
-const TITLES = { flight: 'Flight', weight: 'Weight', health: 'Health note' };
+const TITLES = { flight: 'Flight', weight: 'Weight', health: 'Health Note' };
+const MAX_SHORT_NAME_LENGTH = 16;
 
 interface EntryScreenProps {
   entry: Entry;
@@ -57,7 +58,7 @@ export function EntryScreen({ entry, bird, headerActions, children }: EntryScree
         <AppText variant="overline" color="accentText">
           {joinDetails([formatter.formatLongDate(time), formatter.formatTime(time)])}
         </AppText>
-        <AppText role="heading" variant="largeTitle">
+        <AppText role="heading" variant={bird.name.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'largeTitle'}>
           {bird.name}
         </AppText>
       </View>

@@ -11,10 +11,14 @@ import { KindChips } from './KindChips';
 import type { EntryCounts } from '../../database/journal/summaryQueries';
 import type { JournalEntriesQuery } from '../../hooks/journal/useJournalEntries';
 import type { JournalView } from '../../hooks/journal/useJournalView';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Bird } from '../../models/bird';
 import { type Entry, getEntryTime } from '../../models/journal/entry';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
+import { LoadingState } from '../ui/LoadingState';
+
+const PLACEHOLDER_TIMEOUT_MS = 300;
 
 const getEntryKey = ({ kind, record }: Entry) => `${kind}:${record.id}`;
 const getEntryKind = ({ kind }: Entry) => kind;
@@ -32,7 +36,10 @@ interface JournalListProps {
 
 export function JournalList({ view, birds, counts, query }: JournalListProps) {
   const { filter, selectedDay } = view;
-  const entries = query.data ?? [];
+  // The previous results stay briefly, so that a fast query causes no flicker.
+  const isSlowQuery =
+    useDebouncedValue(query.isPlaceholderData, PLACEHOLDER_TIMEOUT_MS) && query.isPlaceholderData;
+  const entries = isSlowQuery ? [] : (query.data ?? []);
   const list = useRef<FlashListRef<Entry>>(null);
   const viewKey = JSON.stringify([filter, selectedDay]);
 
@@ -86,7 +93,7 @@ export function JournalList({ view, birds, counts, query }: JournalListProps) {
         onEndReached={query.hasNextPage && !query.isFetching ? () => query.fetchNextPage() : undefined}
         onEndReachedThreshold={1.5}
         ListHeaderComponent={header}
-        ListEmptyComponent={query.isPlaceholderData ? null : <JournalEmptyState view={view} />}
+        ListEmptyComponent={query.isPlaceholderData ? <LoadingState /> : <JournalEmptyState view={view} />}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={selectedDay === null ? styles.content : styles.contentAboveButton}

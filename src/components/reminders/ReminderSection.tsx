@@ -57,7 +57,6 @@ export function ReminderSection() {
         >
           <Button
             isCompact
-            variant="secondary"
             label="Open settings"
             onPress={() => system.openAppSettings().catch(showErrorToast)}
           />

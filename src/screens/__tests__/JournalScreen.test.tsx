@@ -252,8 +252,8 @@ describe('calendar', () => {
     await openJournal({ weightLogs: [buildWeightLog(), oldLog] });
     await pressButton('Calendar');
     await pressButton(/choose another month/);
-    await selectOption('2016');
-    await selectOption('March 2016');
+    await selectOption('Year: 2016');
+    await selectOption('Month: Mar');
     await pressButton(/ 8 March 2016: Weight/);
     expect(screen.getByTestId('entry-row')).toHaveTextContent(/188 g/);
   });

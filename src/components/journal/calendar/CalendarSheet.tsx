@@ -89,8 +89,8 @@ export function CalendarSheet({ onClose, ...props }: CalendarProps & { onClose: 
   );
 }
 
-/** The height of the month grid, so that the sheet keeps its size while loading and in the picker. */
-const MIN_CONTENT_HEIGHT = 388;
+/** Holds the month grid or a picker of twelve years, so that the sheet keeps its size between them. */
+const MIN_CONTENT_HEIGHT = 424;
 
 const styles = StyleSheet.create({
   content: { minHeight: MIN_CONTENT_HEIGHT },

@@ -116,7 +116,7 @@ export function MonthGrid({ month, filter, selectedDay, onSelectDay }: MonthGrid
 const useStyles = createStyleHook((palette) => ({
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: spacing.xs },
-  cell: { flex: 1, height: MIN_TOUCH_SIZE, padding: 2 },
+  cell: { flex: 1, height: MIN_TOUCH_SIZE + spacing.xs, padding: 2 },
   day: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radii.md },
   dayWithEntries: { backgroundColor: palette.surfaceRaised },
   selectedDay: { borderWidth: 2, borderColor: palette.accentText },

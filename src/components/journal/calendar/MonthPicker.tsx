@@ -5,9 +5,9 @@ import { useState } from 'react';
 
 import type { TimeRange } from '../../../database/journal/pageQueries';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { Field } from '../../form/Field';
-import { Chip } from '../../ui/Chip';
-import { ChipRow } from '../../ui/ChipRow';
+import { OptionGrid } from '../../form/OptionGrid';
+
+const COLUMN_COUNT = 4;
 
 interface MonthPickerProps {
   month: number;
@@ -17,7 +17,7 @@ interface MonthPickerProps {
 
 /** Offers the years within `range`, and the selected year's months within it. */
 export function MonthPicker({ month, range, onChange }: MonthPickerProps) {
-  const { formatMonthYear, formatShortMonth } = useFormatter();
+  const { formatShortMonth } = useFormatter();
   const [selectedYear, setSelectedYear] = useState(getYear(month));
   const interval = { start: range.oldestTime, end: range.newestTime };
   const years = eachYearOfInterval(interval).map((date) => getYear(date));
@@ -27,31 +27,20 @@ export function MonthPicker({ month, range, onChange }: MonthPickerProps) {
 
   return (
     <>
-      <Field label="Year">
-        <ChipRow>
-          {years.map((year) => (
-            <Chip
-              key={year}
-              label={String(year)}
-              isSelected={year === selectedYear}
-              onPress={() => setSelectedYear(year)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
-      <Field label="Month">
-        <ChipRow>
-          {months.map((option) => (
-            <Chip
-              key={option}
-              label={formatShortMonth(option)}
-              accessibilityLabel={formatMonthYear(option)}
-              isSelected={option === month}
-              onPress={() => onChange(option)}
-            />
-          ))}
-        </ChipRow>
-      </Field>
+      <OptionGrid
+        label="Year"
+        columnCount={COLUMN_COUNT}
+        options={years.map((value) => ({ value, label: String(value) }))}
+        value={selectedYear}
+        onChange={setSelectedYear}
+      />
+      <OptionGrid
+        label="Month"
+        columnCount={COLUMN_COUNT}
+        options={months.map((value) => ({ value, label: formatShortMonth(value) }))}
+        value={month}
+        onChange={onChange}
+      />
     </>
   );
 }
