@@ -14,13 +14,12 @@ import {
   STYLE_INDEXES,
 } from './xlsxParts';
 import type { FileWriter } from '../../device/files';
-import { createProgressReporter } from '../bulkJob';
+import { forEachPage } from '../import/forEachPage';
 
 const DAY_MS = 86_400_000;
 const MINUTES_PER_DAY = 1440;
 /** Day 0 of a spreadsheet's serial dates. */
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
-const SHARED_STRING_PAGE_SIZE = 500;
 
 /** A spreadsheet has no time zones, so a date or time is stored as it reads on the local clock. */
 function convertToCellNumber(value: number, type: CellType): number {
@@ -86,15 +85,11 @@ export function createXlsxWriter(writer: FileWriter) {
   }
 
   async function writeSharedStrings(): Promise<void> {
-    const reportProgress = createProgressReporter();
-    const strings = Array.from(stringIndexes.keys());
     const part = openPart(SHARED_STRINGS_PATH);
     part.write(SHARED_STRINGS_START);
-    for (let start = 0; start < strings.length; start += SHARED_STRING_PAGE_SIZE) {
-      const page = strings.slice(start, start + SHARED_STRING_PAGE_SIZE);
-      part.write(page.map(formatSharedString).join(''));
-      await reportProgress(start / strings.length);
-    }
+    await forEachPage(Array.from(stringIndexes.keys()), (page) =>
+      part.write(page.map(formatSharedString).join('')),
+    );
     part.end(SHARED_STRINGS_END);
   }
 

@@ -6,11 +6,9 @@ import { listRoutePoints } from '../../database/routePointRepository';
 import type { ExportedFile } from '../../device/files';
 import { UserFacingError } from '../../models/errors';
 import type { Flight } from '../../models/flight';
-import { createProgressReporter } from '../bulkJob';
 import type { AppContext } from '../dependencies';
 import { createExportFileName, writeExportFile } from '../exportFile';
-
-const PAGE_POINT_COUNT = 1000;
+import { forEachPage } from '../import/forEachPage';
 
 /** Writes GPX 1.1 with one track, and a segment for each stretch between pauses. */
 export async function exportGpx(
@@ -27,16 +25,13 @@ export async function exportGpx(
   }
   const trackName = `${bird.name}, ${lightFormat(flight.startedAt, 'yyyy-MM-dd HH:mm')}`;
   const subject = `${bird.name} flight ${lightFormat(flight.startedAt, 'HHmm')}`;
-  const reportProgress = createProgressReporter();
   const encoder = new TextEncoder();
 
   return writeExportFile(files, createExportFileName(subject, flight.startedAt, 'gpx'), async (writer) => {
     writer.writeBytes(encoder.encode(formatGpxHeader(trackName)));
-    for (let start = 0; start < points.length; start += PAGE_POINT_COUNT) {
-      const page = points.slice(start, start + PAGE_POINT_COUNT);
-      writer.writeBytes(encoder.encode(formatGpxPoints(page, points[start - 1])));
-      await reportProgress(start / points.length);
-    }
+    await forEachPage(points, (page, startIndex) =>
+      writer.writeBytes(encoder.encode(formatGpxPoints(page, points[startIndex - 1]))),
+    );
     writer.writeBytes(encoder.encode(GPX_FOOTER));
   });
 }

@@ -5,9 +5,8 @@ import { insertRoutePoints } from '../../database/routePointRepository';
 import { UserFacingError } from '../../models/errors';
 import type { Flight } from '../../models/flight';
 import type { TrackPoint } from '../../models/gpxTrack';
-import { assertNoFlightInProgress, createProgressReporter, type ProgressListener } from '../bulkJob';
-
-const PAGE_POINT_COUNT = 1000;
+import { assertNoFlightInProgress, type ProgressListener } from '../bulkJob';
+import { forEachPage } from '../import/forEachPage';
 
 /** Saves the flight with every point, unfiltered, in one transaction. Refuses a duplicate. */
 export function importGpxFlight(
@@ -27,14 +26,16 @@ export function importGpxFlight(
       );
     }
 
-    await saveFlight(transaction, flight);
-    const reportProgress = createProgressReporter(onProgress);
-    for (let start = 0; start < points.length; start += PAGE_POINT_COUNT) {
-      const page = points
-        .slice(start, start + PAGE_POINT_COUNT)
-        .map((point, index) => ({ ...point, flightId: flight.id, seq: start + index, accuracyM: null }));
-      await insertRoutePoints(transaction, page);
-      await reportProgress(start / points.length);
+    function insertPage(page: TrackPoint[], startIndex: number) {
+      const routePoints = page.map((point, index) => ({
+        ...point,
+        flightId: flight.id,
+        seq: startIndex + index,
+        accuracyM: null,
+      }));
+      return insertRoutePoints(transaction, routePoints);
     }
+    await saveFlight(transaction, flight);
+    await forEachPage(points, insertPage, onProgress);
   });
 }

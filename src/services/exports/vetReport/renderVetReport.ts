@@ -80,7 +80,7 @@ function renderMedicalCard({ healthNotes, healthNoteCount }: VetReport, formatte
   const listing = describeListing(healthNotes.length, healthNoteCount, formatter);
   return html`
     ${renderSection('Medical card', listing, renderHealthTable(healthNotes, formatter))}
-    <p class="caption secondary">Wellness is the falconer’s own rating, from 1 (poor) to 5 (excellent).</p>
+    <p class="caption secondary">Wellness is the falconer’s own rating, not a clinical finding.</p>
   `;
 }
 

@@ -1,5 +1,5 @@
 import { type Band, getBandDeviation } from '../../../models/band';
-import type { HealthNote } from '../../../models/healthNote';
+import { getWellnessLabel, type HealthNote } from '../../../models/healthNote';
 import { getResponseLabel, type WeightLog } from '../../../models/weightLog';
 import type { Formatter } from '../../../utils/formatter';
 import { html, type Html } from '../../../utils/markup';
@@ -88,7 +88,7 @@ function renderHealthNote(healthNote: HealthNote, formatter: Formatter): Html {
     <tbody class="${getBreakClass(notes)}">
       <tr>
         <td class="nowrap">${formatter.formatDate(notedAt)}</td>
-        ${renderObservation(`${wellness} of 5`, wellness <= 2)}
+        ${renderObservation(`${getWellnessLabel(wellness)} (${wellness}/5)`, wellness <= 2)}
         ${renderObservation(plumage, plumage !== 'Good')}
         <td>${moltStage}</td>
         <td class="fill">${!hasNoteRow && renderUserText(notes)}</td>

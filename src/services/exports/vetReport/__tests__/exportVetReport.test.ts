@@ -79,7 +79,7 @@ it('lists a health note', async () => {
     notes: 'Sore foot',
   });
   expect(await renderText({ healthNotes: [healthNote] })).toContain(
-    '14 Jan 2026 2 of 5 Damaged Mid Sore foot',
+    '14 Jan 2026 Unwell (2/5) Damaged Mid Sore foot',
   );
 });
 
