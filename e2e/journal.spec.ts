@@ -6,6 +6,7 @@ import {
   launchApp,
   loadSampleData,
   pressButton,
+  pressKeypadDigits,
   pressTab,
   selectOption,
 } from './actions';
@@ -36,6 +37,55 @@ async function scrollUntilVisible(page: Page, text: RegExp, deltaY: number) {
   }).toPass({ intervals: [0] });
 }
 
+async function addBird(page: Page) {
+  await pressButton(page, 'Add Bird');
+  await enterText(page, 'Name', 'Kestrel A');
+  await enterText(page, 'Species', 'Common Kestrel');
+  await pressButton(page, 'Save');
+}
+
+/** Each of these starts and ends on Bird Detail. */
+async function logFlight(page: Page) {
+  await pressButton(page, 'Log flight');
+  await pressButton(page, 'Enter by hand');
+  await enterText(page, 'Duration', '20');
+  await pressButton(page, 'Save flight');
+  await pressButton(page, 'Done');
+}
+
+async function logWeight(page: Page, digits: string) {
+  await pressButton(page, 'Log weight');
+  await pressKeypadDigits(page, digits);
+  await pressButton(page, 'Save');
+}
+
+async function writeHealthNote(page: Page) {
+  await pressButton(page, 'Add health note');
+  await selectOption(page, 'Wellness: 4, Well');
+  await selectOption(page, 'Plumage: Imping needed');
+  await pressButton(page, 'Save');
+}
+
+test('counts 2 flights, 3 weights and 1 health note, and the Health chip shows one entry', async ({
+  page,
+}) => {
+  await launchApp(page);
+  await addBird(page);
+  await logFlight(page);
+  await logFlight(page);
+  for (const digits of ['200', '201', '202']) await logWeight(page, digits);
+  await writeHealthNote(page);
+  await page.getByTestId('toast').click();
+  await pressButton(page, 'Back');
+  await pressTab(page, 'Journal');
+
+  for (const tileLabel of ['Flights: 2', 'Weight/feed logs: 3', 'Health events: 1']) {
+    await expect(page.getByLabel(tileLabel, { exact: true })).toBeVisible();
+  }
+  await selectOption(page, 'Health');
+  await expect(findRows(page)).toHaveText([/Imping needed/]);
+});
+
 test('scrolls through several pages of older entries', async ({ page }) => {
   await openTenYearJournal(page);
   await scrollUntilVisible(page, /20 December 2026$/, 400);
@@ -45,12 +95,12 @@ test('scrolls through several pages of older entries', async ({ page }) => {
 test('keeps its scroll position after an entry deep in the list is deleted', async ({ page }) => {
   await openTenYearJournal(page);
   await scrollUntilVisible(page, /28 December 2026$/, 200);
-  await page.mouse.wheel(0, 200);
-  await page.waitForTimeout(300);
-  await page.mouse.click(200, 730);
+  const dayHeading = findText(page, /28 December 2026$/);
+  await dayHeading.locator('..').getByTestId('entry-row').click();
   await pressButton(page, 'Delete');
   await pressButton(page, 'Delete');
-  await expect(findText(page, /28 December 2026$/)).toBeInViewport();
+  await expect(findText(page, 'Edit')).toBeHidden();
+  await expect(dayHeading).toBeInViewport();
 });
 
 test('jumps to a day years ago', async ({ page }) => {

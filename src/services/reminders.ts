@@ -16,13 +16,11 @@ export async function applyReminderSettings(
   { notifications }: Pick<AppContext, 'notifications'>,
   settings: Settings,
 ): Promise<void> {
-  for (const kind of REMINDER_KINDS) {
+  function applyReminder(kind: ReminderKind): Promise<void> {
     const identifier = getReminderIdentifier(kind);
-    if (settings[`${kind}ReminderOn`]) {
-      const time = parseTimeOfDay(settings[`${kind}ReminderTime`]);
-      await notifications.scheduleDaily({ identifier, ...NOTIFICATION_TEXTS[kind], ...time });
-    } else {
-      await notifications.cancel(identifier);
-    }
+    if (!settings[`${kind}ReminderOn`]) return notifications.cancel(identifier);
+    const time = parseTimeOfDay(settings[`${kind}ReminderTime`]);
+    return notifications.scheduleDaily({ identifier, ...NOTIFICATION_TEXTS[kind], ...time });
   }
+  await Promise.all(REMINDER_KINDS.map(applyReminder));
 }

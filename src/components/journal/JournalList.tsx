@@ -72,7 +72,7 @@ export function JournalList({ view, birds, counts, query }: JournalListProps) {
           variant="text"
           icon="arrow-up"
           label="Show newer entries"
-          onPress={() => query.fetchPreviousPage()}
+          onPress={() => query.fetchPreviousPage({ cancelRefetch: false })}
         />
       )}
     </View>

@@ -92,6 +92,14 @@ describe('switches', () => {
     await pressSwitch('Weight check');
     expect(screen.getByText('Reminders could not be set')).toBeOnTheScreen();
   });
+
+  it('schedules on the next foreground after scheduling failed', async () => {
+    const { fakes, listSchedules } = await openSettings({}, 'scheduling fails');
+    await pressSwitch('Weight check');
+    fakes.notifications.control.mode = 'granted';
+    await returnToForeground();
+    expect(listSchedules()).toMatchObject([{ identifier: 'weight-reminder' }]);
+  });
 });
 
 describe('denied permission', () => {
@@ -187,7 +195,7 @@ describe('a tap', () => {
   ])('on %s opens %s', async (identifier, title) => {
     const { fakes } = await renderApp(RECORDS);
     await tapNotification(fakes, identifier);
-    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
   });
 
   it('opens the form from a cold start', async () => {
