@@ -64,7 +64,7 @@ test('forecast safety limits', async ({ page }) => {
 
 test('forecast for a new bird', async ({ page }) => {
   await launchApp(page);
-  await pressButton(page, 'Add your bird');
+  await pressButton(page, 'Add Bird');
   await enterText(page, 'Name', 'Wisp');
   await enterText(page, 'Species', 'Merlin');
   await pressButton(page, 'Save');

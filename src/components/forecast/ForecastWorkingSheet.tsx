@@ -47,7 +47,7 @@ function PlanWorking({ forecast, plan }: { forecast: Forecast; plan: FeedPlan })
   const result = {
     feed: formatAmount(plan.remainingG),
     fedEnough: 'Fed enough',
-    fullRation: 'A full ration',
+    fullRation: weighIn.feedG ? 'Top up to a full ration' : 'A full ration',
   };
   return (
     <Section title="Feed plan">

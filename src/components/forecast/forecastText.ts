@@ -87,7 +87,7 @@ export function getLossRatePart(
 export function describePlan(plan: FeedPlan, { feedG }: WeighIn, formatter: Formatter): Headline {
   const { formatAmount, formatWeight } = formatter;
   const target = `${formatWeight(plan.targetG)} ${formatTimePhrase(plan.targetAt, formatter)}`;
-  const loggedFeed = feedG ? ` Fed so far: ${formatAmount(feedG)}.` : '';
+  const loggedFeed = feedG ? `\nFed so far: ${formatAmount(feedG)}.` : '';
   switch (plan.advice) {
     case 'feed':
       return {
