@@ -8,7 +8,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+    .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (executablePath === undefined)
     throw new Error(`None of ${CHROMIUM_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
