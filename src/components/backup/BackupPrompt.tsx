@@ -15,7 +15,7 @@ export function BackupPrompt() {
         <Banner
           icon="content-save-alert-outline"
           title="Time for a backup"
-          message={`Entries over ${BACKUP_PROMPT_DAYS} days old are not backed up. A lost phone would take them with it.`}
+          message={`Some of your entries have gone ${BACKUP_PROMPT_DAYS} days without a backup.`}
           onDismiss={dismiss}
         >
           <Button isCompact label="Back up now" onPress={() => setIsSheetOpen(true)} />

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressTab } from '../../../../test/actions';
+import { flushUpdates, pressButton, pressTab } from '../../../../test/actions';
 import { buildBird, buildWeightLog, type TestRecords } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 
@@ -22,6 +22,16 @@ describe('Back up', () => {
     expect(fakes.sharing.sharedFiles).toMatchObject([
       { name: 'Tiercel-backup-2026-01-14.zip', mimeType: 'application/zip' },
     ]);
+  });
+
+  it('makes one backup on a double tap', async () => {
+    const { fakes } = await openSettings();
+    await pressButton(/^Back up/);
+    const button = screen.getByRole('button', { name: 'Create backup' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushUpdates();
+    expect(fakes.sharing.sharedFiles).toHaveLength(1);
   });
 
   it('shows a confirmed backup as the last one, also after a restart', async () => {
