@@ -31,7 +31,10 @@ const config: ExpoConfig = {
     },
     // expo-task-manager schedules persisted jobs, which crash the process without this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.ACCESS_BACKGROUND_LOCATION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     'expo-sqlite',

@@ -24,6 +24,8 @@ const files = { ...createFakeFiles(), pickFile: pickBrowserFile };
 const location = createFakeLocation();
 location.walkControl.mode = 'walking';
 const notifications = createFakeNotifications();
+// Browser flows read the schedules and tap notifications through this global.
+Object.assign(window, { fakeNotifications: notifications });
 const photoPicker = createFakePhotoPicker(pickBrowserPhotoBase64);
 const weatherProvider = createFakeWeather();
 

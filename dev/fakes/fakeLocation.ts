@@ -12,6 +12,7 @@ export function createFakeLocation() {
     'approximate',
     'ask, then allow',
     'ask, then deny',
+    'denied once',
     'denied',
     'services off',
   ]);
@@ -29,13 +30,14 @@ export function createFakeLocation() {
 
   async function getPermission(): Promise<LocationPermission> {
     if (control.mode === 'ask, then allow' || control.mode === 'ask, then deny') return 'undetermined';
+    if (control.mode === 'denied once') return 'deniedOnce';
     return control.mode === 'services off' ? 'precise' : control.mode;
   }
 
   const source: LocationSource = {
     getPermission,
     requestPermission() {
-      if (control.mode === 'ask, then allow') control.mode = 'precise';
+      if (control.mode === 'ask, then allow' || control.mode === 'denied once') control.mode = 'precise';
       if (control.mode === 'ask, then deny') control.mode = 'denied';
       return getPermission();
     },

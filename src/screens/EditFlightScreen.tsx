@@ -5,7 +5,7 @@ import { useFlightDetail } from '../hooks/flights/useFlights';
 import { useAppContext } from '../hooks/useAppContext';
 import type { ScreenProps } from '../navigation/routes';
 
-const TITLE = 'Edit flight';
+const TITLE = 'Edit Flight';
 
 export function EditFlightScreen({ navigation, route }: ScreenProps<'EditFlight'>) {
   const { database } = useAppContext();

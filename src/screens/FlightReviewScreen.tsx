@@ -17,7 +17,7 @@ import type { Recording } from '../models/recording/recording';
 import { useRecordingState, useRecordingStore } from '../stores/recordingStore';
 import { formatDuration } from '../utils/duration';
 
-const TITLE = 'Review flight';
+const TITLE = 'Review Flight';
 
 function ReviewForm({ recording }: { recording: Recording }) {
   const { flight, lastPoint } = recording;

@@ -8,7 +8,7 @@ import { useAppContext } from '../hooks/useAppContext';
 import { createEmptyFlight } from '../models/flight';
 import type { ScreenProps } from '../navigation/routes';
 
-const TITLE = 'Enter flight';
+const TITLE = 'Enter Flight';
 
 function ManualFlightForm({ birdId }: { birdId: string }) {
   const { database, system } = useAppContext();

@@ -19,7 +19,7 @@ export function formatWeather(weather: FlightWeather, { distanceUnit, formatDeci
     [weather.weatherCondition, temperature].filter(Boolean).join(', '),
     joinDetails([
       wind && `Wind ${wind}`,
-      weather.weatherHumidity !== null && `Humidity ${weather.weatherHumidity}%`,
+      weather.weatherHumidity !== null && `Humidity\u00a0${weather.weatherHumidity}%`,
     ]),
   ].filter((line) => line !== '');
 }

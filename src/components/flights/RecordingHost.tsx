@@ -3,10 +3,9 @@ import { useEffect } from 'react';
 import { useRecorder } from '../../hooks/flights/useRecorder';
 import { useRecoveryOffer } from '../../hooks/flights/useRecoveryOffer';
 import { useAppContext } from '../../hooks/useAppContext';
+import { HEARTBEAT_INTERVAL_MS, IDLE_RECORDER_STATE } from '../../services/flights/recorder';
 import { useRecordingState, useRecordingStore } from '../../stores/recordingStore';
 import { showErrorToast } from '../../utils/toast';
-
-const HEARTBEAT_INTERVAL_MS = 1000;
 
 /** Connects the recorder to the UI, whichever screen is open. */
 export function RecordingHost() {
@@ -14,12 +13,18 @@ export function RecordingHost() {
   const recorder = useRecorder();
   const isRecording = useRecordingState() === 'Recording';
 
-  useEffect(() => recorder.subscribe((state) => useRecordingStore.setState(state)), [recorder]);
+  useEffect(() => {
+    const unsubscribe = recorder.subscribe((state) => useRecordingStore.setState(state));
+    return () => {
+      unsubscribe();
+      useRecordingStore.setState(IDLE_RECORDER_STATE);
+    };
+  }, [recorder]);
+
   useRecoveryOffer();
 
   useEffect(() => {
     if (!isRecording) return;
-    // Commits the elapsed time when no fixes arrive.
     const timer = setInterval(() => recorder.recordFixes([]).catch(showErrorToast), HEARTBEAT_INTERVAL_MS);
     system.setKeepAwake(true).catch(showErrorToast);
     return () => {

@@ -7,7 +7,7 @@ import { useAppContext } from '../useAppContext';
 
 const HINTS = {
   pending: 'Fetching the weather. You can type it or save without waiting.',
-  success: 'Filled in automatically. Change anything that is wrong.',
+  success: 'Filled in automatically.',
   error: 'The weather could not be fetched. Enter it by hand if you like.',
 };
 

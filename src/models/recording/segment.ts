@@ -9,8 +9,8 @@ export interface Segment {
   /** The last kept fix or, until `hasMoved`, the provisional first one. */
   anchor: UsableFix;
   hasMoved: boolean;
-  /** Fixes since `anchor` that may prove to be a turn. */
-  turnCandidates: readonly UsableFix[];
+  /** Fixes since `anchor`, outside its noise radius, that may yet be kept. */
+  candidates: readonly UsableFix[];
   lastFix: UsableFix;
 }
 
@@ -22,32 +22,32 @@ interface Threshold {
 }
 
 /** A fix nearer to the anchor than this may be drift. */
-const NOISE_RADIUS: Threshold = { accuracyFactor: 3.5, minM: 10, maxM: 100 };
+const NOISE_RADIUS: Threshold = { accuracyFactor: 3.75, minM: 10, maxM: 100 };
 /** A fix farther than this from the line between the anchor and the current fix is a turn. */
-const TURN_DEVIATION: Threshold = { accuracyFactor: 1.75, minM: 4, maxM: 100 };
-/** The distance between kept points on a straight stretch. */
+const TURN_DEVIATION: Threshold = { accuracyFactor: 2, minM: 4, maxM: 100 };
+/** On a straight stretch, a point is kept once the current fix is this far from the anchor. */
 const STEP_LENGTH: Threshold = { accuracyFactor: 20, minM: 40, maxM: 200 };
+/** That point trails the current fix by this much, so that a turn just ahead is outside its noise radius. */
+const STEP_SETBACK: Threshold = { accuracyFactor: 7, minM: 15, maxM: 100 };
 const CANDIDATE_SPACING: Threshold = { accuracyFactor: 0.5, minM: 1, maxM: 10 };
 const MAX_CANDIDATE_COUNT = 100;
 
-/** Uses the worst accuracy among `fixes`. */
-function getThresholdM({ accuracyFactor, minM, maxM }: Threshold, ...fixes: UsableFix[]): number {
-  const accuracyM = Math.max(...fixes.map((fix) => fix.accuracyM));
+function getThresholdM({ accuracyFactor, minM, maxM }: Threshold, accuracyM: number): number {
   return Math.min(maxM, Math.max(minM, accuracyFactor * accuracyM));
 }
 
 function areApart(threshold: Threshold, from: UsableFix, to: UsableFix): boolean {
-  return getHaversineDistanceM(from, to) >= getThresholdM(threshold, from, to);
+  return getHaversineDistanceM(from, to) >= getThresholdM(threshold, Math.max(from.accuracyM, to.accuracyM));
 }
 
 /** Returns the candidate that deviates most from the line between `anchor` and `fix`, if any is a turn. */
-function findTurn({ anchor, turnCandidates }: Segment, fix: UsableFix): UsableFix | null {
+function findTurn({ anchor, candidates }: Segment, fix: UsableFix): UsableFix | null {
   let turn: UsableFix | null = null;
   let maxExcessM = 0;
-  for (const candidate of turnCandidates) {
-    const excessM =
-      getDistanceToLineM(candidate, anchor, fix) - getThresholdM(TURN_DEVIATION, anchor, candidate, fix);
-    if (excessM > maxExcessM && areApart(NOISE_RADIUS, anchor, candidate)) {
+  for (const candidate of candidates) {
+    const accuracyM = Math.max(anchor.accuracyM, candidate.accuracyM, fix.accuracyM);
+    const excessM = getDistanceToLineM(candidate, anchor, fix) - getThresholdM(TURN_DEVIATION, accuracyM);
+    if (excessM > maxExcessM) {
       turn = candidate;
       maxExcessM = excessM;
     }
@@ -55,19 +55,29 @@ function findTurn({ anchor, turnCandidates }: Segment, fix: UsableFix): UsableFi
   return turn;
 }
 
+/** Returns the point to keep on a straight stretch, if one is due. */
+function findStep({ anchor, candidates }: Segment, fix: UsableFix): UsableFix | null {
+  if (!areApart(STEP_LENGTH, anchor, fix)) return null;
+  return candidates.filter((candidate) => areApart(STEP_SETBACK, candidate, fix)).pop() ?? fix;
+}
+
 function startSegment(fix: UsableFix): Segment {
-  return { anchor: fix, hasMoved: false, turnCandidates: [], lastFix: fix };
+  return { anchor: fix, hasMoved: false, candidates: [], lastFix: fix };
 }
 
 function moveAnchor(segment: Segment, anchor: UsableFix): Segment {
-  const turnCandidates = segment.turnCandidates.filter(({ timestamp }) => timestamp > anchor.timestamp);
-  return { ...segment, anchor, turnCandidates };
+  const candidates = segment.candidates.filter(
+    (candidate) => candidate.timestamp > anchor.timestamp && areApart(NOISE_RADIUS, anchor, candidate),
+  );
+  return { ...segment, anchor, candidates };
 }
 
 function addCandidate(segment: Segment, fix: UsableFix): Segment {
-  const { anchor, turnCandidates } = segment;
-  if (!areApart(CANDIDATE_SPACING, turnCandidates[turnCandidates.length - 1] ?? anchor, fix)) return segment;
-  return { ...segment, turnCandidates: [...turnCandidates, fix].slice(-MAX_CANDIDATE_COUNT) };
+  const { anchor, candidates } = segment;
+  const lastCandidate = candidates[candidates.length - 1] ?? anchor;
+  if (!areApart(NOISE_RADIUS, anchor, fix) || !areApart(CANDIDATE_SPACING, lastCandidate, fix))
+    return segment;
+  return { ...segment, candidates: [...candidates, fix].slice(-MAX_CANDIDATE_COUNT) };
 }
 
 /** Adds `fix` to `previous`, or starts a segment if that is null. Returns the fixes that are now kept. */
@@ -84,13 +94,12 @@ export function extendSegment(
 
   const keptFixes = previous.hasMoved ? [] : [{ ...previous.anchor, startsSegment: true }];
   let segment: Segment = { ...previous, hasMoved: true, lastFix: fix };
-  const turn = findTurn(segment, fix);
-  if (turn !== null) {
-    keptFixes.push({ ...turn, startsSegment: false });
-    segment = moveAnchor(segment, turn);
+  const nextAnchor = findTurn(segment, fix) ?? findStep(segment, fix);
+  if (nextAnchor !== null) {
+    keptFixes.push({ ...nextAnchor, startsSegment: false });
+    segment = moveAnchor(segment, nextAnchor);
   }
-  if (!areApart(STEP_LENGTH, segment.anchor, fix)) return { segment: addCandidate(segment, fix), keptFixes };
-  return { segment: moveAnchor(segment, fix), keptFixes: [...keptFixes, { ...fix, startsSegment: false }] };
+  return { segment: addCandidate(segment, fix), keptFixes };
 }
 
 /** Returns what to keep if the segment ends now: its last stretch, or its only position. */

@@ -30,8 +30,8 @@ export interface RecorderState {
 
 export const IDLE_RECORDER_STATE: RecorderState = { recording: null, commitError: null };
 
-/** The most time that a killed process can lose. */
-const CHECKPOINT_INTERVAL_MS = 3000;
+/** How often the elapsed time is committed while no fixes arrive. */
+export const HEARTBEAT_INTERVAL_MS = 1000;
 /** A process that the system restarts for the location task carries on only after a gap shorter than this. */
 const MAX_RESTART_GAP_MS = 5 * 60_000;
 
@@ -44,7 +44,8 @@ export class Recorder {
   private isLoaded = false;
   /** True from loading a flight that an earlier process left until `recover` reports it. */
   private isInterrupted = false;
-  private committedAt = 0;
+  private queuedBatchCount = 0;
+  private hasDeferredCommit = false;
   private readonly listeners = new Set<(state: RecorderState) => void>();
   private readonly enqueue = createSerialQueue();
 
@@ -66,7 +67,7 @@ export class Recorder {
       const { recording } = this.state;
       if (recording !== null && !this.isInterrupted) return null;
       this.isInterrupted = false;
-      if (recording !== null) await this.commitOrDefer(pauseRecording(recording, now));
+      if (recording !== null) await this.commitOrReport(pauseRecording(recording, now));
       await this.context.location.stopUpdates();
       return this.state.recording;
     });
@@ -78,7 +79,6 @@ export class Recorder {
       const id = this.context.system.createId();
       const recording = startRecording(createEmptyFlight({ id, birdId, startedAt: now, source: 'GPS' }));
       await this.startUpdates(() => insertRecording(this.context.database, recording));
-      this.committedAt = now;
       this.setState({ recording, commitError: null });
     });
   }
@@ -125,16 +125,24 @@ export class Recorder {
     });
   }
 
-  /** Commits each kept point at once, and the elapsed time at intervals. Pass no fixes to count time alone. */
+  /** Commits the elapsed time and whatever `fixes` add to the route. A heartbeat passes no fixes. */
   recordFixes(fixes: readonly LocationFix[]): Promise<void> {
     const now = this.getNow();
+    this.queuedBatchCount += 1;
     return this.enqueue(async () => {
+      this.queuedBatchCount -= 1;
       if (!this.isLoaded) await this.loadForLocationTask(now);
-      if (this.state.recording?.flight.state !== 'Recording') return;
-      const recording = extendRecording(this.state.recording, fixes, now);
-      const isCheckpointDue = Math.abs(now - this.committedAt) >= CHECKPOINT_INTERVAL_MS;
-      if (isCheckpointDue || recording.uncommittedPoints.length > 0) await this.commitOrDefer(recording);
-      else this.setState({ ...this.state, recording });
+      const { recording } = this.state;
+      if (recording?.flight.state !== 'Recording') return;
+      const isRedundant =
+        fixes.length === 0 && Math.abs(now - recording.lastActiveAt) < HEARTBEAT_INTERVAL_MS;
+      if (isRedundant && !this.hasDeferredCommit) return;
+
+      const extended = extendRecording(recording, fixes, now);
+      // Batches that queued behind a slow write share one commit, or the backlog would delay Pause and Stop.
+      this.hasDeferredCommit = this.queuedBatchCount > 0;
+      if (this.hasDeferredCommit) this.state = { ...this.state, recording: extended };
+      else await this.commitOrReport(extended);
     });
   }
 
@@ -159,7 +167,7 @@ export class Recorder {
   private async loadForLocationTask(now: number): Promise<void> {
     const stored = await this.load();
     if (stored?.wasRecording && now - stored.recording.lastActiveAt < MAX_RESTART_GAP_MS) {
-      await this.commitOrDefer(resumeRecording(stored.recording, now));
+      await this.commitOrReport(resumeRecording(stored.recording, now));
     } else {
       await this.context.location.stopUpdates();
     }
@@ -193,11 +201,10 @@ export class Recorder {
   private async commit(recording: Recording): Promise<void> {
     const flightExists = await updateRecording(this.context.database, recording);
     if (!flightExists) return this.clear();
-    this.committedAt = recording.lastActiveAt;
     this.setState({ recording: { ...recording, uncommittedPoints: [] }, commitError: null });
   }
 
-  private commitOrDefer(recording: Recording): Promise<void> {
+  private commitOrReport(recording: Recording): Promise<void> {
     return this.commit(recording).catch((commitError: unknown) => this.setState({ recording, commitError }));
   }
 

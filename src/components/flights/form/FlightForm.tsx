@@ -80,7 +80,13 @@ export function FlightForm({
         hasDistanceField={hasDistanceField}
       />
       <Card label="Quarry">
-        <TextField control={control} name="quarryType" label="Quarry type" suggestions={quarrySuggestions} />
+        <TextField
+          control={control}
+          name="quarryType"
+          label="Quarry type"
+          placeholder="Choose or type"
+          suggestions={quarrySuggestions}
+        />
         <ChoiceField
           control={control}
           name="success"

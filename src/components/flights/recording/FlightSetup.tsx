@@ -78,8 +78,8 @@ export function FlightSetup({ birds, defaultBird, access }: FlightSetupProps) {
       <BirdPicker birds={birds} birdId={bird.id} onChange={setBirdId} />
       {problem && <LocationProblemBanner problem={problem} />}
       <View style={styles.identity}>
-        <BirdAvatar photoUri={bird.photoUri} size={112} />
-        <AppText variant="largeTitle" isCentered isCompact style={styles.name}>
+        <BirdAvatar photoUri={bird.photoUri} size={problem ? 72 : 112} />
+        <AppText variant="title" isCentered isCompact style={styles.name}>
           {bird.name}
         </AppText>
         <AppText color="textSecondary" isCentered>
@@ -92,7 +92,7 @@ export function FlightSetup({ birds, defaultBird, access }: FlightSetupProps) {
           <ListRow
             icon={ENTRY_ICONS.flight}
             title="Records where you walk"
-            subtitle="Carries on with the phone locked"
+            subtitle="Even with the phone locked"
           />
         )}
       </Card>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ElapsedTime, LiveDistance } from './LiveFigures';
@@ -16,11 +16,15 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Icon } from '../../ui/Icon';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 
+/** Below this, a time of an hour or more does not fit beside the distance at full size. */
+const MIN_WIDE_SCREEN_WIDTH = 360;
+
 /** Log Flight between Start and Stop. */
 export function LiveFlight({ birdId }: { birdId: string }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_SCREEN_WIDTH;
   const { data: bird } = useBird(birdId);
   const isPaused = useRecordingState() === 'Paused';
   const runCommand = useRecorderCommand();
@@ -40,7 +44,11 @@ export function LiveFlight({ birdId }: { birdId: string }) {
         </View>
         <View style={styles.figures}>
           <View>
-            <ElapsedTime variant="display" color={isPaused ? 'textSecondary' : 'text'} />
+            <ElapsedTime
+              variant="display"
+              color={isPaused ? 'textSecondary' : 'text'}
+              style={isNarrow && styles.narrowTime}
+            />
             <AppText variant="detail" color="textSecondary" isCompact>
               Elapsed
             </AppText>
@@ -83,5 +91,6 @@ const useStyles = createStyleHook((palette) => ({
     columnGap: spacing.md,
     marginBottom: spacing.lg,
   },
+  narrowTime: { fontSize: 46, lineHeight: 58 },
   distance: { gap: 5 },
 }));

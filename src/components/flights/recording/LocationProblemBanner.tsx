@@ -47,7 +47,7 @@ export function LocationProblemBanner({ problem }: { problem: LocationProblem })
   });
   return (
     <Banner icon="map-marker-off-outline" title={title} message={message}>
-      <Button isCompact variant="secondary" label={actionLabel} onPress={() => openRemedy()} />
+      <Button isCompact label={actionLabel} onPress={() => openRemedy()} />
     </Banner>
   );
 }
