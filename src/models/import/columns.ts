@@ -7,9 +7,9 @@ export const ROLE_LABELS = {
   bird: 'Bird name',
   weight: 'Weight',
   /** The weights of the bird that the column's header names. */
-  birdWeight: 'One bird’s weights',
+  birdWeight: 'This bird’s weight',
   /** Whole pounds, with the ounces in the weight column. */
-  pounds: 'Pounds of the weight',
+  pounds: 'Whole pounds',
   unit: 'Weight unit',
   feed: 'Feed amount',
   food: 'Food type',
@@ -44,11 +44,10 @@ export function getColumnName({ title, index }: Column): string {
   return title || `Column ${firstLetter}${String.fromCharCode(65 + (index % 26))}`;
 }
 
-/** Returns what the user must change before `columns` can be read, or null. */
-export function findMappingError(columns: readonly Column[]): string | null {
-  if (!columns.some(({ role }) => role === 'date')) return 'Choose the column that holds the date.';
-  if (!columns.some(hasWeights)) return 'Choose the column that holds the weight.';
-  return null;
+/** Returns the role that the user must assign before `columns` can be read, or null. */
+export function findMissingRole(columns: readonly Column[]): 'date' | 'weight' | null {
+  if (!columns.some(({ role }) => role === 'date')) return 'date';
+  return columns.some(hasWeights) ? null : 'weight';
 }
 
 /** Sets the role of one column, and takes it from any column that cannot share it. */

@@ -111,15 +111,16 @@ function createMealReader(columns: readonly Column[], format: SheetFormat) {
   };
 }
 
-/** Joins the note columns. Text from a column that is not titled as a note follows that column's title. */
+/** Joins the note columns, one a line. Text from any but the main one follows its column's title. */
 function createNoteReader(columns: readonly Column[]) {
   const noteColumns = columns.filter(({ role }) => role === 'note');
+  const mainColumn = noteColumns.find(({ header }) => header.topic === 'note');
   return (row: SheetRow) => {
     let note = '';
     for (const column of noteColumns) {
       const cell = getCell(row, column);
       if (cell === '') continue;
-      const prefix = column.title === '' || column.header.topic === 'note' ? '' : `${column.title}: `;
+      const prefix = column.title === '' || column === mainColumn ? '' : `${column.title}: `;
       note += `${note && '\n'}${prefix}${cell}`;
     }
     return note === '' ? null : validateValue('Note', note, note, noteSchema);

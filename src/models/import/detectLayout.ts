@@ -52,12 +52,19 @@ function findTableStart(rows: readonly SheetRow[]): { headerIndex: number; dataI
   return { headerIndex: rowAbove && hasSeveralCells(rowAbove) ? dataIndex - 1 : -1, dataIndex };
 }
 
-/** True for a row below the header that holds only units or further titles. */
+/** Returns the unit word of a cell such as "(g)", or undefined. */
+function findUnitWord(cell: Cell = ''): string | undefined {
+  const word = normalizeCell(cell).replace(/[()[\]]/g, '');
+  return UNITS_BY_WORD.has(word) ? word : undefined;
+}
+
+/** True for a row below the header that holds units or further titles, and no values. */
 function isSubheaderRow({ cells }: SheetRow): boolean {
-  const isUnitOrTitle = (cell: Cell) =>
-    UNITS_BY_WORD.has(normalizeCell(cell).replace(/[()[\]]/g, '')) ||
-    ['weight', 'feed'].includes(parseHeader(String(cell)).topic ?? '');
-  return !cells.some(isValue) && cells.some(isUnitOrTitle) && cells.findIndex(isUnitOrTitle) > 0;
+  const hasWeightTitle = (cell: Cell) => {
+    const { topic, qualifier } = parseHeader(String(cell));
+    return topic === 'weight' && qualifier === '';
+  };
+  return !cells.some(isValue) && cells.some(hasWeightTitle);
 }
 
 /** Prefixes each title with the nearest group title at or before its column, as under a merged cell. */
@@ -72,9 +79,17 @@ function joinGroupTitles(groupCells: readonly Cell[], cells: readonly Cell[]): s
   });
 }
 
+function appendUnits(titles: readonly string[], unitCells: readonly Cell[]): string[] {
+  return titles.map((title, index) => {
+    const unitWord = findUnitWord(unitCells[index]);
+    return unitWord === undefined || parseHeader(title).unit !== null ? title : `${title} (${unitWord})`;
+  });
+}
+
 function readTitles(headerRow: SheetRow, rowAbove?: SheetRow, subheaderRow?: SheetRow): string[] {
-  if (subheaderRow) return joinGroupTitles(headerRow.cells, subheaderRow.cells);
   const titles = headerRow.cells.map(String);
+  if (subheaderRow?.cells.some(findUnitWord)) return appendUnits(titles, subheaderRow.cells);
+  if (subheaderRow) return joinGroupTitles(titles, subheaderRow.cells);
   const weightTitles = titles.filter((title) => parseHeader(title).topic === 'weight');
   const hasRepeatedWeightTitle = new Set(weightTitles).size < weightTitles.length;
   return rowAbove && hasRepeatedWeightTitle ? joinGroupTitles(rowAbove.cells, titles) : titles;

@@ -36,7 +36,7 @@ const FILLER_PATTERN = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|de|at)\b/g;
 /** Three numbers or words, then the rest of the cell. */
 const DATE_PATTERN =
   /^(\d{1,4}(?!\d)|[a-z]{3,})[-/.,年 ]*(\d{1,2}(?!\d)|[a-z]{3,})[-/.,月'’ ]*(\d{1,4})(?![\d:])[.日]?(?:(?:t|[-,@ ]+)(.+))?$/;
-const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[t ](.+))?$/;
+const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[.,]0+|[t ](.+))?$/;
 /** Spreadsheet serial numbers from 1954 to 2091, which no valid weight resembles. */
 const SERIAL_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
 const ZONE_PATTERN = /^(.*:.*?) ?(?:z|utc|gmt|(?:utc|gmt)?([+-])(0\d|1[0-4]):?([0-5]\d)?)$/;

@@ -13,7 +13,7 @@ export interface FormatAnswers {
 
 export type FormatQuestion = keyof FormatAnswers;
 
-export const FORMAT_QUESTIONS: readonly FormatQuestion[] = ['dateOrder', 'feedUnit', 'weightUnit'];
+const FORMAT_QUESTIONS: readonly FormatQuestion[] = ['dateOrder', 'feedUnit', 'weightUnit'];
 
 /** What a sheet's values prove about their own format. */
 export interface FormatEvidence {
@@ -26,8 +26,8 @@ export interface FormatEvidence {
 /** A date that starts with its year has no order to settle. */
 const YEAR_FIRST_PATTERN = /^\d{4}/;
 
-function getSoleItem<Item>(items: Set<Item>): Item | null {
-  return items.size === 1 ? ([...items][0] ?? null) : null;
+function getSoleItem<Item>(items: readonly Item[]): Item | null {
+  return items.length === 1 ? (items[0] ?? null) : null;
 }
 
 /** Accumulates evidence row by row, so that the caller can yield between rows. */
@@ -38,7 +38,7 @@ export function createEvidenceCollector(columns: readonly Column[]) {
   const amountColumns = columns.filter((column) => hasWeights(column) || column.role === 'feed');
 
   const inspectedDates = new Set<Cell>();
-  const dateOrders = new Set<DateOrder>();
+  const cellsByProvenOrder = new Map<DateOrder, Cell>();
   const decimalSeparators = new Set<DecimalSeparator>();
   const ambiguousCells: FormatEvidence['ambiguousCells'] = {};
 
@@ -49,7 +49,7 @@ export function createEvidenceCollector(columns: readonly Column[]) {
     const monthFirst = parseDate(cell, 'mdy');
     if (dayFirst?.month === monthFirst?.month) return;
     if (dayFirst && monthFirst) ambiguousCells.dateOrder ??= cell;
-    else dateOrders.add(dayFirst ? 'dmy' : 'mdy');
+    else cellsByProvenOrder.set(dayFirst ? 'dmy' : 'mdy', cell);
   }
 
   function inspectAmount(cell: Cell, question: FormatQuestion, hasUnit: boolean) {
@@ -70,14 +70,14 @@ export function createEvidenceCollector(columns: readonly Column[]) {
   }
 
   function getEvidence(): FormatEvidence {
+    const provenOrders = [...cellsByProvenOrder.keys()];
     const dateOrder =
-      dateOrders.size === 0 ? (dateColumn?.header.dateOrder ?? null) : getSoleItem(dateOrders);
-    // Dates in both orders settle nothing. Any of them can illustrate the question.
-    const ambiguousDate =
-      ambiguousCells.dateOrder ?? (dateOrders.size > 1 ? [...inspectedDates][0] : undefined);
+      provenOrders.length === 0 ? (dateColumn?.header.dateOrder ?? null) : getSoleItem(provenOrders);
+    // Dates in both orders settle nothing, even if none of them is ambiguous by itself.
+    const ambiguousDate = ambiguousCells.dateOrder ?? cellsByProvenOrder.get('dmy');
     return {
       dateOrder,
-      decimalSeparator: getSoleItem(decimalSeparators),
+      decimalSeparator: getSoleItem([...decimalSeparators]),
       ambiguousCells: { ...ambiguousCells, dateOrder: dateOrder === null ? ambiguousDate : undefined },
     };
   }
@@ -86,7 +86,7 @@ export function createEvidenceCollector(columns: readonly Column[]) {
 }
 
 export function listOpenQuestions(
-  { ambiguousCells }: FormatEvidence,
+  ambiguousCells: FormatEvidence['ambiguousCells'],
   answers: FormatAnswers,
 ): FormatQuestion[] {
   return FORMAT_QUESTIONS.filter(

@@ -28,7 +28,7 @@ export interface AssignedRow {
 
 export interface ImportPlan {
   newBirds: Bird[];
-  /** Grouped by bird. */
+  /** In the file's order. */
   newRows: AssignedRow[];
   duplicateRows: AssignedRow[];
 }
@@ -67,6 +67,8 @@ function getFileResolutionG(assignments: readonly Assignment[]): number {
   );
 }
 
+const compareLineNumbers = (a: AssignedRow, b: AssignedRow) => a.row.lineNumber - b.row.lineNumber;
+
 /** Works out what an import would add, without writing. */
 export async function planImport(
   executor: SqlExecutor,
@@ -88,6 +90,8 @@ export async function planImport(
       plan.newBirds.push(bird);
     await reportProgress(index / assignments.length);
   }
+  plan.newRows.sort(compareLineNumbers);
+  plan.duplicateRows.sort(compareLineNumbers);
   return plan;
 }
 

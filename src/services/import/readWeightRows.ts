@@ -1,7 +1,7 @@
 import { forEachPage } from './forEachPage';
 import { assertRowCount } from './limits';
 import { InvalidCellError } from '../../models/import/cellReaders';
-import { findMappingError, hasWeights } from '../../models/import/columns';
+import { findMissingRole, hasWeights } from '../../models/import/columns';
 import { createRowReader, type RowReader } from '../../models/import/createRowReader';
 import type { Layout } from '../../models/import/detectLayout';
 import { hasContent, type SheetRow } from '../../models/import/sheet';
@@ -78,12 +78,12 @@ export async function readWeightRows(
   await forEachPage(dataRows, (page) => page.forEach(collector.inspectRow));
   const evidence = collector.getEvidence();
 
-  const questions = listOpenQuestions(evidence, answers);
+  const questions = listOpenQuestions(evidence.ambiguousCells, answers);
   const contents: SheetContents = {
     rows: [],
     rowErrors: [],
     skippedRows: [],
-    requiredOptions: findMappingError(columns) === null ? questions : ['columnMapping', ...questions],
+    requiredOptions: findMissingRole(columns) === null ? questions : ['columnMapping', ...questions],
     ambiguousCells: evidence.ambiguousCells,
   };
   if (contents.requiredOptions.length > 0) return contents;

@@ -3,7 +3,7 @@ import { readCsv } from './readCsv';
 import { readXlsx } from './readXlsx';
 import type { PickedFile } from '../../device/files';
 import { UserFacingError } from '../../models/errors';
-import { findMappingError } from '../../models/import/columns';
+import { findMissingRole } from '../../models/import/columns';
 import { detectLayout, type Layout } from '../../models/import/detectLayout';
 import type { ProgressListener } from '../bulkJob';
 import { decodeUtf8, readPickedFile } from '../readPickedFile';
@@ -26,15 +26,23 @@ const ENCODING_MESSAGE =
   'Tiercel cannot read this kind of file. Save it as “CSV UTF-8” or XLSX and try again.';
 
 function findWeightSheet(sheets: readonly WeightSheet[]): WeightSheet | undefined {
-  const readableSheets = sheets.filter(({ columns }) => findMappingError(columns) === null);
+  const readableSheets = sheets.filter(({ columns }) => findMissingRole(columns) === null);
   const titledSheet = readableSheets.find(({ columns }) => columns.some(({ role }) => role === 'weight'));
   return titledSheet ?? readableSheets[0] ?? sheets[0];
+}
+
+/** A workbook is parsed in one blocking call, so the screen has to render its progress bar first. */
+async function showInitialProgress(onProgress?: ProgressListener): Promise<void> {
+  if (onProgress === undefined) return;
+  onProgress(0.1);
+  await new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Reads a CSV or XLSX file, told apart by content, and detects the table in each sheet. */
 export async function readWorkbook(file: PickedFile, onProgress?: ProgressListener): Promise<Workbook> {
   const bytes = readPickedFile(file, MAX_FILE_MEGABYTES);
   const isArchive = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+  if (isArchive) await showInitialProgress(onProgress);
   const rawSheets = isArchive
     ? await readXlsx(bytes)
     : [await readCsv(decodeUtf8(bytes, ENCODING_MESSAGE), onProgress)];

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+
+import { ErrorPreview, PagedList, SkippedPreview, WeightPreview } from './PreviewRows';
+import { StepHeading, type StepProps, StepScreen } from './StepScreen';
+import type { ImportStep } from '../../hooks/import/importSteps';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Formatter } from '../../utils/formatter';
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+
+/** Returns the lists that are not empty. */
+function listCategories({ plan, contents }: ImportStep<'preview'>) {
+  const { newRows, duplicateRows } = plan;
+  const { rowErrors, skippedRows } = contents;
+  return [
+    {
+      label: 'New',
+      count: newRows.length,
+      list: <PagedList key="new" items={newRows} renderItem={(item) => <WeightPreview {...item} />} />,
+    },
+    {
+      label: 'Problems',
+      count: rowErrors.length,
+      hint: 'Correct these lines in the file and import it again. Nothing is added twice.',
+      list: <PagedList key="errors" items={rowErrors} renderItem={(item) => <ErrorPreview {...item} />} />,
+    },
+    {
+      label: 'Already logged',
+      count: duplicateRows.length,
+      hint: 'Your log has these weights, so they are not added again.',
+      list: (
+        <PagedList
+          key="duplicates"
+          items={duplicateRows}
+          renderItem={(item) => <WeightPreview {...item} />}
+        />
+      ),
+    },
+    {
+      label: 'No weight',
+      count: skippedRows.length,
+      hint: 'These rows are skipped, because they have no weight.',
+      list: (
+        <PagedList key="skipped" items={skippedRows} renderItem={(item) => <SkippedPreview {...item} />} />
+      ),
+    },
+  ].filter(({ count }) => count > 0);
+}
+
+function describePlan({ plan: { newRows, duplicateRows } }: ImportStep<'preview'>, formatter: Formatter) {
+  if (newRows.length === 0) {
+    return duplicateRows.length > 0
+      ? { title: 'Nothing new to import', message: 'The weights in this file are already in your log.' }
+      : {
+          title: 'Nothing to import',
+          message: 'Go back to check the columns and birds, or choose another file.',
+        };
+  }
+  const firstDay = formatter.formatDate(
+    newRows.reduce((min, { row }) => Math.min(min, row.loggedAt), Infinity),
+  );
+  const lastDay = formatter.formatDate(
+    newRows.reduce((max, { row }) => Math.max(max, row.loggedAt), -Infinity),
+  );
+  return {
+    title: `${formatter.formatCount(newRows.length, 'weight')} to import`,
+    message: firstDay === lastDay ? `On ${firstDay}.` : `From ${firstDay} to ${lastDay}.`,
+  };
+}
+
+export function PreviewStep({ step, flow, actions }: StepProps<'preview'>) {
+  const formatter = useFormatter();
+  const [selectedLabel, setSelectedLabel] = useState<string | null>(null);
+  const categories = listCategories(step);
+  const category = categories.find(({ label }) => label === selectedLabel) ?? categories[0];
+  const newRowCount = step.plan.newRows.length;
+  const errorCount = step.contents.rowErrors.length;
+
+  return (
+    <StepScreen
+      flow={flow}
+      progressLabel="Importing"
+      errorTitle="Nothing was imported"
+      buttons={
+        newRowCount > 0 ? (
+          <Button
+            label={`Import ${formatter.formatCount(newRowCount, 'weight')}`}
+            onPress={() => actions.commitImport(step)}
+          />
+        ) : (
+          <Button label="Choose another file" onPress={() => flow.restartAt('file')} />
+        )
+      }
+    >
+      <StepHeading stage="Preview" {...describePlan(step, formatter)} />
+      {errorCount > 0 && newRowCount > 0 && (
+        <Banner
+          tone="error"
+          title={`${formatter.formatCount(errorCount, 'row has a problem', 'rows have problems')} and will be left out`}
+        />
+      )}
+      <ChipRow>
+        {categories.map(({ label, count }) => (
+          <Chip
+            key={label}
+            label={`${label} · ${formatter.formatInteger(count)}`}
+            isSelected={label === category?.label}
+            onPress={() => setSelectedLabel(label)}
+          />
+        ))}
+      </ChipRow>
+      {category?.hint !== undefined && (
+        <AppText variant="detail" color="textSecondary">
+          {category.hint}
+        </AppText>
+      )}
+      {category?.list}
+    </StepScreen>
+  );
+}

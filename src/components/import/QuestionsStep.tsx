@@ -1,0 +1,110 @@
+import { StepHeading, type StepProps, StepScreen } from './StepScreen';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { AmountUnit } from '../../models/import/parseAmount';
+import { type DateOrder, parseDate } from '../../models/import/parseDate';
+import type { Cell } from '../../models/import/sheet';
+import { type FormatAnswers, listOpenQuestions } from '../../models/import/sheetFormat';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import type { Option } from '../ui/SegmentedControl';
+
+const FEED_UNITS: Option<AmountUnit>[] = [
+  { value: 'g', label: 'Grams' },
+  { value: 'oz', label: 'Ounces' },
+];
+const WEIGHT_UNITS: Option<AmountUnit>[] = [
+  ...FEED_UNITS,
+  { value: 'kg', label: 'Kilograms' },
+  { value: 'lb', label: 'Pounds' },
+];
+
+interface QuestionProps<Value> {
+  label: string;
+  question: string;
+  options: readonly Option<Value>[];
+  answer: Value | undefined;
+  onAnswer: (value: Value) => void;
+}
+
+function Question<Value>({ label, question, options, answer, onAnswer }: QuestionProps<Value>) {
+  return (
+    <Card label={label}>
+      <AppText variant="heading">{question}</AppText>
+      <ChipRow>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            accessibilityLabel={`${label}: ${option.label}`}
+            isSelected={option.value === answer}
+            onPress={() => onAnswer(option.value)}
+          />
+        ))}
+      </ChipRow>
+    </Card>
+  );
+}
+
+export function QuestionsStep({ step, flow, actions }: StepProps<'questions'>) {
+  const { formatDate } = useFormatter();
+  const { sheet, answers } = step;
+  const { ambiguousCells } = step.contents;
+  const setAnswer = (answer: FormatAnswers) =>
+    flow.replaceStep({ ...step, answers: { ...answers, ...answer } });
+  const isComplete = listOpenQuestions(ambiguousCells, answers).length === 0;
+
+  function createDateOption(cell: Cell, value: DateOrder, orderLabel: string): Option<DateOrder> {
+    const date = parseDate(cell, value);
+    const dateText = date && formatDate(new Date(date.year, date.month - 1, date.day).getTime());
+    return { value, label: dateText ? `${dateText} (${orderLabel.toLowerCase()})` : orderLabel };
+  }
+
+  return (
+    <StepScreen
+      flow={flow}
+      progressLabel="Checking the rows"
+      buttons={
+        <Button label="Continue" disabled={!isComplete} onPress={() => actions.readRows(sheet, answers)} />
+      }
+    >
+      <StepHeading
+        stage="Columns"
+        title="What did you mean?"
+        message="The file can be read in more than one way. Your answer applies to every row."
+      />
+      {ambiguousCells.dateOrder !== undefined && (
+        <Question
+          label="Dates"
+          question={`Which day is ${ambiguousCells.dateOrder}?`}
+          options={[
+            createDateOption(ambiguousCells.dateOrder, 'dmy', 'Day first'),
+            createDateOption(ambiguousCells.dateOrder, 'mdy', 'Month first'),
+          ]}
+          answer={answers.dateOrder}
+          onAnswer={(dateOrder) => setAnswer({ dateOrder })}
+        />
+      )}
+      {ambiguousCells.weightUnit !== undefined && (
+        <Question
+          label="Weights"
+          question={`What unit is a weight of ${ambiguousCells.weightUnit} in?`}
+          options={WEIGHT_UNITS}
+          answer={answers.weightUnit}
+          onAnswer={(weightUnit) => setAnswer({ weightUnit })}
+        />
+      )}
+      {ambiguousCells.feedUnit !== undefined && (
+        <Question
+          label="Feeds"
+          question={`What unit is a feed of ${ambiguousCells.feedUnit} in?`}
+          options={FEED_UNITS}
+          answer={answers.feedUnit}
+          onAnswer={(feedUnit) => setAnswer({ feedUnit })}
+        />
+      )}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ImportStep } from './importSteps';
+import type { ImportFlow } from './useImportFlow';
+import type { Bird } from '../../models/bird';
+import { type BirdChoice, findBirdByName } from '../../models/import/birdChoice';
+import type { NameGroup } from '../../services/import/groupRowsByName';
+import type { Assignment } from '../../services/import/importWeights';
+
+/**
+ * Matches each name in the file to a bird, unless the user has chosen otherwise. Rows without a name go to
+ * the bird that the sheet is named after, or else to the bird with `birdId`.
+ */
+export function resolveBirdChoices(
+  { groups, sheetName }: ImportStep<'birds'>,
+  { birdChoices, setBirdChoices }: ImportFlow,
+  storedBirds: readonly Bird[],
+  birdId: string | undefined,
+) {
+  const defaultBird =
+    findBirdByName(storedBirds, sheetName ?? '') ?? storedBirds.find(({ id }) => id === birdId);
+  const getChoice = ({ name }: NameGroup): BirdChoice | undefined =>
+    birdChoices.get(name) ?? (name === null ? defaultBird : findBirdByName(storedBirds, name));
+
+  const assignments = groups.flatMap((group): Assignment[] => {
+    const choice = getChoice(group);
+    return typeof choice === 'object' ? [{ bird: choice, rows: group.rows }] : [];
+  });
+  const newBirdsById = new Map(assignments.map(({ bird }) => [bird.id, bird]));
+  for (const { id } of storedBirds) newBirdsById.delete(id);
+
+  function setChoice({ name }: NameGroup, choice: BirdChoice) {
+    const choices = new Map(birdChoices).set(name, choice);
+    // An edit of a new bird applies to every name that goes to it.
+    for (const [otherName, other] of choices) {
+      if (choice !== 'skip' && other !== 'skip' && other.id === choice.id) choices.set(otherName, choice);
+    }
+    setBirdChoices(choices);
+  }
+
+  return { getChoice, setChoice, assignments, newBirds: [...newBirdsById.values()] };
+}
