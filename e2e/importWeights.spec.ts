@@ -16,8 +16,8 @@ async function openFile(page: Page, name: string, buffer: Buffer) {
 
 async function answerQuestions(page: Page) {
   await pressButton(page, 'Continue');
-  await selectOption(page, 'Dates: 3 Apr 2026 (day first)');
-  await selectOption(page, 'Weights: Grams');
+  await selectOption(page, /^3 Apr 2026/);
+  await selectOption(page, 'Grams');
   await pressButton(page, 'Continue');
 }
 
@@ -47,7 +47,6 @@ test('imports a CSV file once, and keeps it after a restart', async ({ page }) =
 });
 
 test('imports a large workbook and undoes it', async ({ page }) => {
-  // Above 512 KB of XML, the workbook library would need a Worker.
   const rows = Array.from({ length: 10_000 }, (_, index) => [new Date(Date.UTC(2026, 0, 1 - index)), 200]);
   const bytes = await createWorkbookBytes({ Pip: [['Date', 'Weight (g)'], ...rows] });
   await launchApp(page);

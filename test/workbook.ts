@@ -1,4 +1,4 @@
-import writeXlsxFile from 'write-excel-file/node';
+import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 /** A Date is a date cell with the clock time of its UTC fields. On 30 December 1899 it is a time cell. */
 export type WorkbookValue = string | number | Date | null;
@@ -12,5 +12,6 @@ export async function createWorkbookBytes(
     data,
     dateFormat: 'dd/mm/yyyy hh:mm',
   }));
-  return new Uint8Array(await writeXlsxFile(sheets).toBuffer());
+  const blob = await writeXlsxFile(sheets).toBlob();
+  return new Uint8Array(await blob.arrayBuffer());
 }

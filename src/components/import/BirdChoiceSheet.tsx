@@ -44,7 +44,7 @@ export function BirdChoiceSheet({
     defaultValues: { name: newBird?.name ?? suggestedName, species: newBird?.species ?? '' },
   });
   const submitBird = handleSubmit((profile) =>
-    onChoose(createBird(newBird?.id ?? system.createId(), profile, Date.now())),
+    onChoose(createBird(newBird?.id ?? system.createId(), profile)),
   );
   const checkMark = <Icon name="check" size={22} color="accentText" />;
 

@@ -34,9 +34,7 @@ function BirdList({ step, flow, actions, birdId, storedBirds }: BirdsStepProps &
     const countText = formatCount(group.rows.length, 'weight');
     const rowProps = { title: getGroupTitle(group), onPress: () => setEditedGroup(group) };
     if (choice === undefined) {
-      return (
-        <ListRow key={group.name} {...rowProps} icon="help" subtitle={`${countText} · No bird chosen yet`} />
-      );
+      return <ListRow key={group.name} {...rowProps} icon="help" subtitle={`${countText} · No bird yet`} />;
     }
     if (choice === 'skip')
       return <ListRow key={group.name} {...rowProps} icon="minus" subtitle={`${countText} · Left out`} />;

@@ -37,22 +37,22 @@ function ColumnRow({ column, onPress }: { column: Column; onPress: () => void })
   const isIgnored = column.role === 'ignored';
   return (
     <Touchable aria-label={`${name}: ${roleLabel}`} onPress={onPress} style={styles.row}>
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
+      <View style={styles.line}>
+        <View style={styles.title}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {name}
           </AppText>
           <Badge
-            icon={isIgnored ? 'minus' : 'arrow-right'}
+            icon={isIgnored ? 'minus' : 'check'}
             label={roleLabel}
             color={isIgnored ? 'textSecondary' : 'accentText'}
           />
         </View>
-        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
-          {formatSamples(column)}
-        </AppText>
+        <Icon name="chevron-right" size={22} color="textSecondary" />
       </View>
-      <Icon name="chevron-right" size={22} color="textSecondary" />
+      <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+        {formatSamples(column)}
+      </AppText>
     </Touchable>
   );
 }
@@ -120,6 +120,7 @@ export function ColumnsStep({ step, flow, actions }: StepProps<'columns'>) {
               <Chip
                 key={column.index}
                 label={getColumnName(column)}
+                accessibilityLabel={`Use ${getColumnName(column)} as the ${missingRole}`}
                 onPress={() => setRole(column, missingRole)}
               />
             ))}
@@ -142,19 +143,14 @@ export function ColumnsStep({ step, flow, actions }: StepProps<'columns'>) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: BUTTON_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
-  text: { flex: 1, gap: 2 },
-  titleLine: {
+  row: { minHeight: BUTTON_HEIGHT, gap: 2, paddingVertical: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
   },
 });

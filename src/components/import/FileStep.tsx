@@ -63,16 +63,8 @@ export function FileStep({ flow, actions }: StepProps<'file'>) {
           title="CSV or Excel (XLSX)"
           subtitle={`Up to ${MAX_FILE_MEGABYTES} MB and ${formatInteger(MAX_ROW_COUNT)} rows`}
         />
-        <ListRow
-          icon="table-column"
-          title="Your own layout"
-          subtitle="Times, feeds and notes come too, as does a column for each bird"
-        />
-        <ListRow
-          icon="shield-check-outline"
-          title="Safe to try"
-          subtitle="You see every row first, nothing is added twice, and you can undo"
-        />
+        <ListRow icon="table-column" title="Your own layout" subtitle="Feeds and notes come too" />
+        <ListRow icon="shield-check-outline" title="Safe to try" subtitle="Preview first, undo after" />
       </Card>
     </StepScreen>
   );

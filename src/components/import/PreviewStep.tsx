@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { ErrorPreview, PagedList, SkippedPreview, WeightPreview } from './PreviewRows';
 import { StepHeading, type StepProps, StepScreen } from './StepScreen';
@@ -76,6 +76,8 @@ export function PreviewStep({ step, flow, actions }: StepProps<'preview'>) {
   const [selectedLabel, setSelectedLabel] = useState<string | null>(null);
   const categories = listCategories(step);
   const category = categories.find(({ label }) => label === selectedLabel) ?? categories[0];
+  // Progress renders this step many times, and the description scans every row.
+  const description = useMemo(() => describePlan(step, formatter), [step, formatter]);
   const newRowCount = step.plan.newRows.length;
   const errorCount = step.contents.rowErrors.length;
 
@@ -95,7 +97,7 @@ export function PreviewStep({ step, flow, actions }: StepProps<'preview'>) {
         )
       }
     >
-      <StepHeading stage="Preview" {...describePlan(step, formatter)} />
+      <StepHeading stage="Preview" {...description} />
       {errorCount > 0 && newRowCount > 0 && (
         <Banner
           tone="error"

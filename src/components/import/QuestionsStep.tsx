@@ -7,9 +7,7 @@ import { type FormatAnswers, listOpenQuestions } from '../../models/import/sheet
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
-import type { Option } from '../ui/SegmentedControl';
+import { type Option, SegmentedControl } from '../ui/SegmentedControl';
 
 const FEED_UNITS: Option<AmountUnit>[] = [
   { value: 'g', label: 'Grams' },
@@ -17,7 +15,7 @@ const FEED_UNITS: Option<AmountUnit>[] = [
 ];
 const WEIGHT_UNITS: Option<AmountUnit>[] = [
   ...FEED_UNITS,
-  { value: 'kg', label: 'Kilograms' },
+  { value: 'kg', label: 'Kilos' },
   { value: 'lb', label: 'Pounds' },
 ];
 
@@ -33,33 +31,23 @@ function Question<Value>({ label, question, options, answer, onAnswer }: Questio
   return (
     <Card label={label}>
       <AppText variant="heading">{question}</AppText>
-      <ChipRow>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            accessibilityLabel={`${label}: ${option.label}`}
-            isSelected={option.value === answer}
-            onPress={() => onAnswer(option.value)}
-          />
-        ))}
-      </ChipRow>
+      <SegmentedControl label={label} options={options} value={answer ?? null} onChange={onAnswer} />
     </Card>
   );
 }
 
 export function QuestionsStep({ step, flow, actions }: StepProps<'questions'>) {
-  const { formatDate } = useFormatter();
+  const { formatCount, formatDate } = useFormatter();
   const { sheet, answers } = step;
   const { ambiguousCells } = step.contents;
   const setAnswer = (answer: FormatAnswers) =>
     flow.replaceStep({ ...step, answers: { ...answers, ...answer } });
-  const isComplete = listOpenQuestions(ambiguousCells, answers).length === 0;
+  const openCount = listOpenQuestions(ambiguousCells, answers).length;
 
   function createDateOption(cell: Cell, value: DateOrder, orderLabel: string): Option<DateOrder> {
     const date = parseDate(cell, value);
     const dateText = date && formatDate(new Date(date.year, date.month - 1, date.day).getTime());
-    return { value, label: dateText ? `${dateText} (${orderLabel.toLowerCase()})` : orderLabel };
+    return { value, label: dateText ? `${dateText}\n${orderLabel}` : orderLabel };
   }
 
   return (
@@ -67,7 +55,11 @@ export function QuestionsStep({ step, flow, actions }: StepProps<'questions'>) {
       flow={flow}
       progressLabel="Checking the rows"
       buttons={
-        <Button label="Continue" disabled={!isComplete} onPress={() => actions.readRows(sheet, answers)} />
+        <Button
+          label={openCount === 0 ? 'Continue' : `${formatCount(openCount, 'question')} left`}
+          disabled={openCount > 0}
+          onPress={() => actions.readRows(sheet, answers)}
+        />
       }
     >
       <StepHeading

@@ -26,7 +26,7 @@ export function SheetStep({ step: { workbook }, flow, actions }: StepProps<'shee
               title={sheet.name ?? fileName}
               subtitle={joinDetails([
                 formatCount(sheet.dataRows.length, 'row'),
-                hasWeights && 'Has dates and weights',
+                hasWeights && 'Weights found',
               ])}
               onPress={() => actions.openSheet(fileName, sheet)}
             />

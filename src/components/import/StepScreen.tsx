@@ -6,7 +6,7 @@ import type { ImportActions } from '../../hooks/import/useImportActions';
 import type { ImportFlow } from '../../hooks/import/useImportFlow';
 import { getUserMessage } from '../../models/errors';
 import { createStyleHook } from '../../theme/themeContext';
-import { radii, spacing } from '../../theme/tokens';
+import { BUTTON_HEIGHT, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -106,5 +106,5 @@ const useStyles = createStyleHook((palette) => ({
   inert: { pointerEvents: 'none' },
   buttons: { gap: spacing.sm },
   busy: { opacity: 0.6, pointerEvents: 'none' },
-  progress: { paddingVertical: 10 },
+  progress: { minHeight: BUTTON_HEIGHT, justifyContent: 'center' },
 }));

@@ -46,7 +46,7 @@ export function SummaryStep({ step, flow, actions }: StepProps<'summary'>) {
       <EmptyState
         icon="check"
         title={`${formatCount(newRows.length, 'weight')} imported`}
-        message="Find them in the Journal and on each bird’s chart."
+        message="They are now in your Journal."
       />
       <Card isList>
         {countRowsByBird(newRows).map(([bird, rowCount]) => (

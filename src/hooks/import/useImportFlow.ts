@@ -10,6 +10,8 @@ import { useProgressMutation } from '../useProgressMutation';
 type StepJob = (onProgress: ProgressListener) => Promise<void>;
 
 const FIRST_STEP: ImportStep = { kind: 'file' };
+/** The header's button, Android's Back and the iOS swipe. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** The stack of steps that Back walks through, and the one job that may be running. */
 export function useImportFlow() {
@@ -39,8 +41,9 @@ export function useImportFlow() {
   }
 
   const isMidway = step.kind !== 'file' && step.kind !== 'summary';
-  usePreventRemove(job.isPending || isMidway, () => {
+  usePreventRemove(job.isPending || isMidway, ({ data: { action } }) => {
     if (job.isPending) return showToast('info', 'Wait for this to finish.');
+    if (!BACK_ACTION_TYPES.includes(action.type)) return navigation.dispatch(action);
     job.reset();
     popStep();
   });

@@ -11,7 +11,8 @@ export const newBirdFormSchema = z.object({
   species: z.string().trim().pipe(birdFields.species),
 });
 
-export function createBird(id: string, profile: z.infer<typeof newBirdFormSchema>, now: number): Bird {
+export function createBird(id: string, profile: z.infer<typeof newBirdFormSchema>): Bird {
+  const now = Date.now();
   return {
     id,
     ...profile,

@@ -55,7 +55,7 @@ export const readTime = createOptionalReader(
   'Time',
   // A time column may hold whole timestamps.
   (cell) => parseTime(cell) ?? parseDate(cell, 'dmy')?.secondOfDay ?? null,
-  'Write a time, such as 07:30 or 2:10 pm.',
+  'Write a time, such as 07:30 or 2pm.',
 );
 export const readResponse = createOptionalReader('Response', parseResponse, 'Write a number from 1 to 5.');
 export const readCasting = createOptionalReader(

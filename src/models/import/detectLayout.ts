@@ -18,31 +18,40 @@ export interface Layout {
 /** A header is looked for in this many rows. */
 export const MAX_PREAMBLE_ROW_COUNT = 50;
 const SAMPLE_COUNT = 30;
+const DATE_TITLE_SCORE = 100;
 
 const isValue = (cell: Cell) => isDate(cell) || isAmount(cell);
 const hasSeveralCells = ({ cells }: SheetRow) => cells.filter(hasContent).length > 1;
 
-/** Counts recognised titles. A row scores 0 unless it has a title for the date or the weight. */
+/** Counts recognised titles, of which the date's matters most. A row with neither date nor weight scores 0. */
 function scoreHeaderRow(row: SheetRow): number {
   if (!hasSeveralCells(row) || row.cells.some(isDate)) return 0;
-  const topics = row.cells.flatMap((cell) => parseHeader(String(cell)).topic ?? []);
-  if (topics.includes('date')) return topics.length + 1;
-  return topics.includes('weight') && !row.cells.some(isAmount) ? topics.length : 0;
+  const headers = row.cells.map((cell) => parseHeader(String(cell))).filter(({ topic }) => topic !== null);
+  const dateHeader = headers.find(({ topic }) => topic === 'date');
+  // A number is a title, such as a ring number, only beside a plain "Date".
+  if (row.cells.some(isAmount) && dateHeader?.qualifier !== '') return 0;
+  if (dateHeader) return headers.length + DATE_TITLE_SCORE;
+  return headers.some(({ topic }) => topic === 'weight') ? headers.length : 0;
+}
+
+/** Returns -1 if no row has recognised titles. */
+function findTitledRowIndex(preamble: readonly SheetRow[]): number {
+  const scores = preamble.map(scoreHeaderRow);
+  const firstRecordIndex = preamble.findIndex(
+    ({ cells }) => cells.some(isDate) && cells.some((cell) => isAmount(cell) && !isDate(cell)),
+  );
+  const leadingScores = firstRecordIndex === -1 ? scores : scores.slice(0, firstRecordIndex);
+  const bestScore = Math.max(0, ...leadingScores);
+  if (bestScore > 0) return leadingScores.lastIndexOf(bestScore);
+  // A bird's details above the table can resemble a record: a hatch date and a flying weight.
+  return scores.findIndex((score) => score > DATE_TITLE_SCORE + 1);
 }
 
 /** Returns a `headerIndex` of -1 for a sheet without a header. */
 function findTableStart(rows: readonly SheetRow[]): { headerIndex: number; dataIndex: number } {
   const preamble = rows.slice(0, MAX_PREAMBLE_ROW_COUNT);
-  const firstRecordIndex = preamble.findIndex(
-    ({ cells }) => cells.some(isDate) && cells.some((cell) => isAmount(cell) && !isDate(cell)),
-  );
-  const candidates = firstRecordIndex === -1 ? preamble : preamble.slice(0, firstRecordIndex);
-  const scores = candidates.map(scoreHeaderRow);
-  const bestScore = Math.max(0, ...scores);
-  if (bestScore > 0) {
-    const headerIndex = scores.indexOf(bestScore);
-    return { headerIndex, dataIndex: headerIndex + 1 };
-  }
+  const headerIndex = findTitledRowIndex(preamble);
+  if (headerIndex !== -1) return { headerIndex, dataIndex: headerIndex + 1 };
 
   const dataIndex = Math.max(
     0,

@@ -32,12 +32,21 @@ function findDateColumn(columns: readonly Column[]): Column | undefined {
   );
 }
 
+/** "Feed" and "Food" can each title the amount or the type. A unit decides, or else the first with numbers. */
+function isFeedAmount(column: Column, columns: readonly Column[]): boolean {
+  if (column.header.unit !== null) return true;
+  const rivals = columns.filter(
+    ({ header }) => header.topic === 'feed' && header.qualifier === column.header.qualifier,
+  );
+  return rivals.every(({ header }) => header.unit === null) && column === rivals.find(hasAmounts);
+}
+
 /** Returns the role that a column's title gives it. Dates and weights depend on the other columns too. */
-function getTitledRole(column: Column): ColumnRole {
-  const { topic, unit } = column.header;
+function getTitledRole(column: Column, columns: readonly Column[]): ColumnRole {
+  const { topic } = column.header;
   switch (topic) {
     case 'feed':
-      return unit !== null || hasAmounts(column) ? 'feed' : 'food';
+      return isFeedAmount(column, columns) ? 'feed' : 'food';
     case 'response':
     case 'casting':
     case 'mutes': {
@@ -45,7 +54,6 @@ function getTitledRole(column: Column): ColumnRole {
       return isOwnWording && column.samples.length > 0 ? 'note' : topic;
     }
     case 'bird':
-      return unit === null ? 'bird' : 'ignored';
     case 'time':
     case 'unit':
     case 'food':
@@ -113,7 +121,10 @@ function removeRepeatedRoles(columns: readonly Column[]): Column[] {
 export function detectRoles(columns: readonly Column[]): Column[] {
   const hasHeader = columns.some(({ title }) => title !== '');
   const roles = new Map(
-    columns.map((column) => [column, hasHeader ? getTitledRole(column) : getUntitledRole(column, columns)]),
+    columns.map((column) => [
+      column,
+      hasHeader ? getTitledRole(column, columns) : getUntitledRole(column, columns),
+    ]),
   );
   const dateColumn = findDateColumn(columns);
   if (dateColumn) roles.set(dateColumn, 'date');

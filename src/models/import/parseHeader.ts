@@ -38,7 +38,7 @@ const MODIFIERS_BY_WORD = indexWords({
   /** Marks one of several readings, where the user must say which is the weight. */
   reading:
     'am pm morning evening night before after pre post empty full start end first second ' +
-    'value reading measurement column col',
+    'value reading measurement column col field',
 });
 
 export interface Header {
@@ -81,18 +81,23 @@ function findDateOrder(text: string): DateOrder | null {
   return /\bmm?\W?dd?\W?yy/.test(text) ? 'mdy' : null;
 }
 
+function isGenericWord(key: string): boolean {
+  return /^(?:[a-z]|\d+)$/.test(key) || MODIFIERS_BY_WORD.has(key) || UNITS_BY_WORD.has(key);
+}
+
 export function parseHeader(rawTitle: string): Header {
   const title = rawTitle.normalize('NFKC');
   const words = splitWords(title);
-  const keys = words.map(normalizeCell);
+  const keys = words.map((word) => normalizeCell(word).replace(/(\D)\d+$/, '$1'));
   const isReading = keys.some((key) => MODIFIERS_BY_WORD.get(key) === 'reading');
   const topic = findTopic(keys, isReading);
 
-  if (topic === null) {
-    // The title may be a bird's name, in which the "G" of "Mr G" is not a unit.
+  // "Night Hawk (g)" names one bird, not a column of names.
+  if (topic === null || (topic === 'bird' && findUnit(title) !== null)) {
+    // The "G" of "Mr G" is not a unit, and "Morning Star" is not a reading.
     const unit = findUnit(TRAILING_UNIT_PATTERN.exec(title)?.[0] ?? '');
     const qualifier = unit === null ? title : title.replace(TRAILING_UNIT_PATTERN, '').trim();
-    return { topic, unit, dateOrder: null, isReading, qualifier };
+    return { topic: null, unit, dateOrder: null, isReading: keys.every(isGenericWord), qualifier };
   }
 
   const unknownWords = words.filter((word) =>

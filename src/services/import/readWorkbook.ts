@@ -1,6 +1,6 @@
 import { assertRowCount, MAX_FILE_MEGABYTES } from './limits';
 import { readCsv } from './readCsv';
-import { readXlsx } from './readXlsx';
+import { readXlsx } from './xlsx/readXlsx';
 import type { PickedFile } from '../../device/files';
 import { UserFacingError } from '../../models/errors';
 import { findMissingRole } from '../../models/import/columns';
@@ -31,20 +31,12 @@ function findWeightSheet(sheets: readonly WeightSheet[]): WeightSheet | undefine
   return titledSheet ?? readableSheets[0] ?? sheets[0];
 }
 
-/** A workbook is parsed in one blocking call, so the screen has to render its progress bar first. */
-async function showInitialProgress(onProgress?: ProgressListener): Promise<void> {
-  if (onProgress === undefined) return;
-  onProgress(0.1);
-  await new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /** Reads a CSV or XLSX file, told apart by content, and detects the table in each sheet. */
 export async function readWorkbook(file: PickedFile, onProgress?: ProgressListener): Promise<Workbook> {
   const bytes = readPickedFile(file, MAX_FILE_MEGABYTES);
   const isArchive = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-  if (isArchive) await showInitialProgress(onProgress);
   const rawSheets = isArchive
-    ? await readXlsx(bytes)
+    ? await readXlsx(bytes, onProgress)
     : [await readCsv(decodeUtf8(bytes, ENCODING_MESSAGE), onProgress)];
 
   const sheets = rawSheets

@@ -1,0 +1,107 @@
+import { decodeXlsxText, isDateFormat } from './cellValues';
+import { createPartReader, type PartReader } from './partReader';
+import { readSheetRows } from './readSheetRows';
+import { unpackParts } from './unpackParts';
+import { UserFacingError } from '../../../models/errors';
+import type { Sheet } from '../../../models/import/sheet';
+import type { ProgressListener } from '../../bulkJob';
+
+/** Inflating takes about this share of the time, and parsing the rest. */
+const UNPACK_SHARE = 0.15;
+
+/** Returns the id, kind and archive path of each part that the workbook refers to. */
+async function readRelationships(readPart: PartReader) {
+  const relationships: { id?: string; kind?: string; path: string }[] = [];
+  await readPart('xl/_rels/workbook.xml.rels', {
+    onOpenTag(_name, { Id: id, Type: type, Target: target }) {
+      if (target === undefined) return;
+      const path = target.startsWith('/') ? target.slice(1) : `xl/${target}`;
+      relationships.push({ id, kind: type?.split('/').pop(), path });
+    },
+  });
+  return relationships;
+}
+
+async function readSheetList(readPart: PartReader) {
+  const sheetEntries: { name: string; relationshipId?: string }[] = [];
+  let uses1904Dates = false;
+  await readPart('xl/workbook.xml', {
+    onOpenTag(name, attributes) {
+      if (name === 'workbookPr' && attributes.date1904 !== undefined) {
+        uses1904Dates = ['1', 'true'].includes(attributes.date1904);
+      } else if (name === 'sheet') {
+        const relationshipId = Object.entries(attributes).find(([key]) => key.endsWith(':id'))?.[1];
+        sheetEntries.push({ name: attributes.name ?? '', relationshipId });
+      }
+    },
+  });
+  return { sheetEntries, uses1904Dates };
+}
+
+async function readSharedStrings(readPart: PartReader, path: string): Promise<string[]> {
+  const sharedStrings: string[] = [];
+  let runs: string[] = [];
+  await readPart(path, {
+    onCloseTag(name, text) {
+      if (name === 't') runs.push(text);
+      // The run just read was a phonetic guide, which is not part of the text.
+      if (name === 'rPh') runs.pop();
+      if (name !== 'si') return;
+      sharedStrings.push(decodeXlsxText(runs.join('')).trim());
+      runs = [];
+    },
+  });
+  return sharedStrings;
+}
+
+async function readDateStyles(readPart: PartReader, path: string): Promise<boolean[]> {
+  const formatCodesById = new Map<string | undefined, string | undefined>();
+  const isDateStyle: boolean[] = [];
+  let isInCellStyles = false;
+  await readPart(path, {
+    onOpenTag(name, { numFmtId, formatCode }) {
+      if (name === 'numFmt') formatCodesById.set(numFmtId, formatCode);
+      if (name === 'cellXfs') isInCellStyles = true;
+      if (name === 'xf' && isInCellStyles)
+        isDateStyle.push(isDateFormat(Number(numFmtId), formatCodesById.get(numFmtId)));
+    },
+  });
+  return isDateStyle;
+}
+
+async function readSheets(readPart: PartReader): Promise<Sheet[]> {
+  const relationships = await readRelationships(readPart);
+  const { sheetEntries, uses1904Dates } = await readSheetList(readPart);
+  const stringsPath = relationships.find(({ kind }) => kind === 'sharedStrings')?.path;
+  const stylesPath = relationships.find(({ kind }) => kind === 'styles')?.path;
+  const tables = {
+    sharedStrings: stringsPath === undefined ? [] : await readSharedStrings(readPart, stringsPath),
+    isDateStyle: stylesPath === undefined ? [] : await readDateStyles(readPart, stylesPath),
+    uses1904Dates,
+  };
+
+  const sheets: Sheet[] = [];
+  for (const { name, relationshipId } of sheetEntries) {
+    const part = relationships.find(({ id }) => id === relationshipId);
+    if (part?.kind === 'worksheet')
+      sheets.push({ name, rows: await readSheetRows(readPart, part.path, tables) });
+  }
+  return sheets;
+}
+
+/** Streams the workbook, because read-excel-file parses in one call that blocks the screen for seconds. */
+export async function readXlsx(bytes: Uint8Array, onProgress?: ProgressListener): Promise<Sheet[]> {
+  try {
+    const parts = await unpackParts(bytes, (fraction) => onProgress?.(fraction * UNPACK_SHARE));
+    return await readSheets(
+      createPartReader(parts, (fraction) => onProgress?.(UNPACK_SHARE + fraction * (1 - UNPACK_SHARE))),
+    );
+  } catch (error) {
+    if (error instanceof UserFacingError) throw error;
+    throw new UserFacingError(
+      `Invalid XLSX archive: ${String(error)}`,
+      'This file is damaged, or is not an Excel workbook. Save it as XLSX or “CSV UTF-8” and try again.',
+      { cause: error },
+    );
+  }
+}
