@@ -1,6 +1,6 @@
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
-/** A Date is a date cell with the clock time of its UTC fields. On 30 December 1899 it is a time cell. */
+/** A Date is a date cell with the clock time of its UTC fields. On 31 December 1899 it is a time cell. */
 export type WorkbookValue = string | number | Date | null;
 
 /** Writes an XLSX file with a library that is independent of the app's reader and exporter. */

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { ImportStep } from './importSteps';
 import type { BirdChoice } from '../../models/import/birdChoice';
@@ -20,15 +20,7 @@ export function useImportFlow() {
   /** By the name in the file. Kept here so that a typed bird survives going back to the columns. */
   const [birdChoices, setBirdChoices] = useState(new Map<string | null, BirdChoice>());
   const job = useProgressMutation((runStepJob: StepJob, onProgress) => runStepJob(onProgress));
-  // A ref, because a second tap can arrive before the next render.
-  const isJobRunning = useRef(false);
   const step = steps[steps.length - 1] ?? FIRST_STEP;
-
-  function runJob(stepJob: StepJob) {
-    if (isJobRunning.current) return;
-    isJobRunning.current = true;
-    job.mutate((onProgress) => stepJob(onProgress).finally(() => (isJobRunning.current = false)));
-  }
 
   function popStep() {
     setSteps((current) => current.slice(0, -1));
@@ -51,7 +43,7 @@ export function useImportFlow() {
   return {
     step,
     job,
-    runJob,
+    runJob: (stepJob: StepJob) => job.mutate(stepJob),
     birdChoices,
     setBirdChoices,
     hasSheetStep: steps.some(({ kind }) => kind === 'sheet'),

@@ -100,7 +100,7 @@ describe('XLSX', () => {
     const file = await createXlsxFile({
       Log: [
         ['Date', 'Time', 'Weight (g)'],
-        [new Date('2026-01-11T00:00Z'), new Date('1899-12-30T14:10Z'), 948],
+        [new Date('2026-01-11T00:00Z'), new Date('1899-12-31T14:10Z'), 948],
         [new Date('2026-01-12T07:05Z'), null, 948],
         [new Date('2026-01-13T00:00Z'), null, 948],
       ],
