@@ -40,6 +40,8 @@ export function useHealthNoteForm(options: HealthNoteFormOptions) {
   const { dirtyFields } = form.formState;
   const { submit, saveError } = useFormSubmit({
     form,
+    // The keyboard or a small screen can hide the rating and its error.
+    onInvalid: ({ wellness }) => wellness && showToast('info', 'Rate the bird’s wellness to save'),
     save: (values) =>
       saveHealthNote(database, {
         ...values,

@@ -29,7 +29,7 @@ export function OptionGrid<Value>({
 }: OptionGridProps<Value>) {
   const styles = useStyles();
   const cellSize: ViewStyle =
-    columnCount === undefined ? { flexGrow: 1 } : { width: `${100 / columnCount}%` };
+    columnCount === undefined ? { flexGrow: 1 } : { width: `${ROW_WIDTH_PERCENT / columnCount}%` };
   return (
     <Field label={label} error={error}>
       <View role="radiogroup" style={styles.grid}>
@@ -64,6 +64,8 @@ export function OptionGrid<Value>({
 }
 
 const CELL_PADDING = 2;
+/** Under 100, so that a rounding error cannot wrap the last cell of a row. */
+const ROW_WIDTH_PERCENT = 99.9;
 
 const useStyles = createStyleHook((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
