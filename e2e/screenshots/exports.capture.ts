@@ -3,7 +3,15 @@ import type { Page } from '@playwright/test';
 import { createRandom } from '../../dev/random';
 import { generateRoute } from '../../dev/sampleData/generateRecords';
 import { buildGpx } from '../../test/gpx';
-import { launchApp, loadSampleData, pickFile, pressButton, pressTab, setFakeMode } from '../actions';
+import {
+  findButton,
+  launchApp,
+  loadSampleData,
+  pickFile,
+  pressButton,
+  pressTab,
+  setFakeMode,
+} from '../actions';
 import { BROWSER_NOW, test } from '../fixtures';
 import { captureScreen, captureScreenEnd } from './captureScreen';
 
@@ -62,6 +70,7 @@ test('GPX import', async ({ page }) => {
   await pickGpx(page, 'top-hedge.gpx', TIMED_GPX);
   await captureScreen(page, 'exports-gpx-review');
   await pressButton(page, 'Save flight');
+  await findButton(page, 'Export route as GPX').waitFor();
   await captureScreenEnd(page, 'exports-gpx-saved');
 
   await pressButton(page, 'Back');
