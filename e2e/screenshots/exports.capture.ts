@@ -20,7 +20,7 @@ const TIMED_ROUTE = ROUTE.map((point) => ({ ...point, time: new Date(point.recor
 const TIMED_GPX = buildGpx(TIMED_ROUTE.slice(0, 50), TIMED_ROUTE.slice(54));
 
 function pickGpx(page: Page, name: string, text: string) {
-  return pickFile(page, 'Choose a file', { name, buffer: Buffer.from(text) });
+  return pickFile(page, 'Choose file', { name, buffer: Buffer.from(text) });
 }
 
 test('exports without birds', async ({ page }) => {

@@ -34,7 +34,7 @@ export function ImportGpxScreen({ navigation, route }: ScreenProps<'ImportGpx'>)
       <>
         {error && <Banner tone="error" title="Not imported" message={getUserMessage(error)} />}
         {progress !== null && <ProgressBar label="Reading the track" fraction={progress} />}
-        <Button label="Choose a file" icon="folder-open-outline" disabled={isPending} onPress={pickFile} />
+        <Button label="Choose file" icon="folder-open-outline" disabled={isPending} onPress={pickFile} />
       </>
     );
     return (

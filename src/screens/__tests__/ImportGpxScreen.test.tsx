@@ -21,7 +21,7 @@ async function openImport(records: TestRecords = {}) {
 async function pickGpx(text: string, records?: TestRecords) {
   const app = await openImport(records);
   app.fakes.files.pickQueue.push(createMemoryFile('track.gpx', Buffer.from(text)));
-  await pressButton('Choose a file');
+  await pressButton('Choose file');
   return app;
 }
 
@@ -65,7 +65,7 @@ it('preselects the bird whose screen opened it', async () => {
   await pressButton('Export or import');
   await pressButton(/Import a GPX track/);
   fakes.files.pickQueue.push(createMemoryFile('track.gpx', Buffer.from(TIMED_GPX)));
-  await pressButton('Choose a file');
+  await pressButton('Choose file');
   expect(screen.getByRole('radio', { name: 'Pip' })).toBeChecked();
 });
 
@@ -137,12 +137,12 @@ describe('a duplicate', () => {
 it('explains a refusal and offers another file', async () => {
   await pickGpx('Date,Weight');
   expect(screen.getByText(/This is not a GPX file/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Choose file' })).toBeEnabled();
 });
 
 it('shows no error when the picker is cancelled', async () => {
   await openImport();
-  await pressButton('Choose a file');
+  await pressButton('Choose file');
   expect(screen.queryByText('Not imported')).toBeNull();
 });
 
