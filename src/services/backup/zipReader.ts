@@ -16,7 +16,7 @@ const MAX_COMMENT_BYTES = 0xffff;
 const DIRECTORY_HEADER_BYTES = 46;
 const LOCAL_HEADER_BYTES = 30;
 
-interface ZipEntry {
+export interface ZipEntry {
   name: string;
   method: number;
   crc: number;
@@ -64,7 +64,7 @@ function getDataOffset(reader: FileReader, localHeaderOffset: number, name: stri
   return nameOffset + nameBytes + header.getUint16(28, true);
 }
 
-function readDirectory(reader: FileReader): Map<string, ZipEntry> {
+export function readDirectory(reader: FileReader): Map<string, ZipEntry> {
   const { entryCount, directoryOffset } = readEndRecord(reader);
   const entries = new Map<string, ZipEntry>();
   let offset = directoryOffset;
