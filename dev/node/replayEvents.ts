@@ -25,7 +25,7 @@ const eventSchema = z.discriminatedUnion('type', [
 
 export const routeFileSchema = z.object({ events: z.array(eventSchema) });
 
-export type RouteEvent = z.output<typeof eventSchema>;
+type RouteEvent = z.output<typeof eventSchema>;
 
 const BIRD_ID = 'replay-bird';
 
@@ -43,7 +43,8 @@ function getArrivalTimes(events: readonly RouteEvent[]): number[] {
 /** Feeds `events` to the app's recorder, on real SQLite, and summarizes what it stored. */
 export async function replayEvents(events: readonly RouteEvent[]) {
   const database = await openDatabase(openNodeSqlDriver());
-  for (const sample of SEASON_BIRDS.slice(0, 1)) await saveBird(database, generateBird(sample, BIRD_ID, Date.now()));
+  for (const sample of SEASON_BIRDS.slice(0, 1))
+    await saveBird(database, generateBird(sample, BIRD_ID, Date.now()));
   const location = createFakeLocation();
   let now = 0;
   const recorder = new Recorder({ database, location, system: { createId: () => 'replay' } }, () => now);

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import {
+  enterText,
   findButton,
   launchApp,
   loadSampleData,
@@ -32,6 +33,7 @@ test('recorded flight', async ({ page }) => {
   await captureScreen(page, 'flights-bar');
   await pressButton(page, /Return to the flight/);
   await pressButton(page, 'Pause');
+  await expect(findButton(page, 'Resume')).toBeVisible();
   await captureScreen(page, 'flights-paused');
   await page.reload();
   await expect(findButton(page, 'Later')).toBeVisible();
@@ -92,4 +94,22 @@ test('flight problems with long text', async ({ page }) => {
   await setFakeMode(page, 'Database', 'reads fail');
   await selectOption(page, 'All time');
   await captureScreenEnd(page, 'flights-x-tab-error');
+});
+
+test('first flight of a new bird', async ({ page }) => {
+  await launchApp(page, { Location: 'services off' });
+  await pressButton(page, 'Add Bird');
+  await enterText(page, 'Name', 'Pip');
+  await enterText(page, 'Species', 'Common Kestrel');
+  await pressButton(page, /^Save/);
+  await selectOption(page, 'Flights');
+  await captureScreen(page, 'flights-tab-empty');
+  await pressButton(page, 'Log flight');
+  await captureScreen(page, 'flights-x-services-off');
+  await pressButton(page, 'Open settings');
+  await pressButton(page, 'Start');
+  await expect(findButton(page, 'Pause')).toBeVisible();
+  await setFakeMode(page, 'Database', 'writes fail');
+  await advanceClock(page, 40);
+  await captureScreen(page, 'flights-x-write-error');
 });

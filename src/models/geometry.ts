@@ -26,7 +26,7 @@ export function getRouteDistanceM(points: readonly (Coordinate & { segmentIndex:
   }, 0);
 }
 
-export interface Offset {
+interface Offset {
   eastM: number;
   northM: number;
 }

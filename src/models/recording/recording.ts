@@ -20,7 +20,7 @@ export interface Recording {
 }
 
 /** What survives the process, besides the flight and its route. */
-export interface RecordingCheckpoint {
+interface RecordingCheckpoint {
   activeDurationMs: number;
   lastActiveAt: number;
   pendingPoints: RoutePoint[];

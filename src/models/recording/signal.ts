@@ -1,6 +1,6 @@
 import type { Recording } from './recording';
 
-export type SignalStatus = 'searching' | 'good' | 'weak' | 'lost';
+type SignalStatus = 'searching' | 'good' | 'weak' | 'lost';
 
 const SIGNAL_TIMEOUT_MS = 15_000;
 const MAX_GOOD_ACCURACY_M = 15;

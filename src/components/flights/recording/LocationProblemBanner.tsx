@@ -28,7 +28,7 @@ const PROBLEMS = {
   },
 };
 
-export type LocationProblem = keyof typeof PROBLEMS;
+type LocationProblem = keyof typeof PROBLEMS;
 
 export function getLocationProblem(access: LocationAccess | undefined): LocationProblem | null {
   return access === undefined || access === 'precise' || access === 'undetermined' ? null : access;
