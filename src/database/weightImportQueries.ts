@@ -1,7 +1,7 @@
 import type { SqlExecutor } from './connection';
 import type { StoredWeight } from '../models/import/findDuplicates';
 
-export interface LogRange {
+interface LogRange {
   birdId: string;
   since: number;
   until: number;

@@ -19,7 +19,7 @@ import { labelSchema, noteSchema, pastTimestampSchema } from '../recordFields';
 import { weightLogSchema } from '../weightLog';
 
 /** How to read the values that do not describe themselves. */
-export interface SheetFormat {
+interface SheetFormat {
   dateOrder: DateOrder;
   weightUnit: AmountUnit | null;
   feedUnit: AmountUnit | null;

@@ -25,7 +25,7 @@ export interface Amount {
   error?: undefined;
 }
 
-export type AmountResult = Amount | { error: string };
+type AmountResult = Amount | { error: string };
 
 export interface AmountFormat {
   /** Applies to a number that has no unit of its own. */

@@ -13,11 +13,11 @@ const WORDS_BY_TOPIC = {
   note:
     'note notes comment comments remark remarks observation observations memo details description ' +
     'notiz notizen bemerkung bemerkungen kommentar remarque remarques commentaire commentaires ' +
-    'notas observaciones opmerking opmerkingen',
+    'notas observaciones opmerking opmerkingen behaviour behavior',
   unit: 'unit units uom',
   feed:
     'feed food fed feeding ration rations meal diet eaten intake futter atzung nourriture comida ' +
-    'alimento cibo voer',
+    'alimento cibo voer prey',
   weight: 'weight weights wt wgt wght weigh weighed mass bodyweight gewicht poids masse peso',
   response: 'response responsiveness keenness',
   casting: 'casting castings cast pellet',
@@ -25,20 +25,21 @@ const WORDS_BY_TOPIC = {
   bird: 'bird birds name hawk falcon owl raptor animal vogel oiseau nom ave nombre nome naam',
 };
 
-export type HeaderTopic = keyof typeof WORDS_BY_TOPIC | 'food';
+type HeaderTopic = keyof typeof WORDS_BY_TOPIC | 'food';
 
 const TOPICS = Object.keys(WORDS_BY_TOPIC) as HeaderTopic[];
+const TOPICS_WITHOUT_UNIT: readonly HeaderTopic[] = ['bird', 'date', 'time'];
 const TOPICS_BY_WORD = indexWords(WORDS_BY_TOPIC);
 
 const MODIFIERS_BY_WORD = indexWords({
   filler:
     'in en of the and at on s body daily flying current actual today logged recorded given amount qty ' +
-    'quantity local dd mm yy yyyy hh ss',
+    'quantity hunting scale measured local dd mm yy yyyy hh ss',
   kind: 'type kind item',
   /** Marks one of several readings, where the user must say which is the weight. */
   reading:
     'am pm morning evening night before after pre post empty full start end first second ' +
-    'value reading measurement column col field',
+    'fat top out value reading measurement column col field',
 });
 
 export interface Header {
@@ -93,7 +94,7 @@ export function parseHeader(rawTitle: string): Header {
   const topic = findTopic(keys, isReading);
 
   // "Night Hawk (g)" names one bird, not a column of names.
-  if (topic === null || (topic === 'bird' && findUnit(title) !== null)) {
+  if (topic === null || (TOPICS_WITHOUT_UNIT.includes(topic) && findUnit(title) !== null)) {
     // The "G" of "Mr G" is not a unit, and "Morning Star" is not a reading.
     const unit = findUnit(TRAILING_UNIT_PATTERN.exec(title)?.[0] ?? '');
     const qualifier = unit === null ? title : title.replace(TRAILING_UNIT_PATTERN, '').trim();

@@ -3,7 +3,7 @@ import { UserFacingError } from '../../models/errors';
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_UNPACKED_MEGABYTES = 100;
 export const MAX_ROW_COUNT = 200_000;
-export const MAX_COLUMN_COUNT = 256;
+const MAX_COLUMN_COUNT = 256;
 export const MAX_BIRD_COUNT = 200;
 
 /** `limitText` completes "This file has more than …". */

@@ -4,7 +4,7 @@ import { InvalidCellError } from '../../models/import/cellReaders';
 import { findMissingRole, hasWeights } from '../../models/import/columns';
 import { createRowReader, type RowReader } from '../../models/import/createRowReader';
 import type { Layout } from '../../models/import/detectLayout';
-import { hasContent, type SheetRow } from '../../models/import/sheet';
+import type { SheetRow } from '../../models/import/sheet';
 import {
   createEvidenceCollector,
   type FormatAnswers,
@@ -12,6 +12,7 @@ import {
   type FormatQuestion,
   listOpenQuestions,
 } from '../../models/import/sheetFormat';
+import { createStructureValidator, isRepeatedHeader } from '../../models/import/tableStructure';
 import type { RowError, WeightRow } from '../../models/import/weightRow';
 import type { ProgressListener } from '../bulkJob';
 
@@ -26,32 +27,9 @@ export interface SheetContents {
   ambiguousCells: FormatEvidence['ambiguousCells'];
 }
 
-/** Surplus fields mean that the values may have shifted, as after an unquoted "198,5". */
-function findFieldCountError({ cells }: SheetRow, { columns, fieldCount }: Layout): string | undefined {
-  if (cells.length <= columns.length) return undefined;
-  if (cells.length <= fieldCount && !cells.slice(columns.length).some(hasContent)) return undefined;
-  return `This row has ${cells.length} fields, but the header has ${columns.length}. Look for a stray separator.`;
-}
-
-function isRepeatedHeader({ cells }: SheetRow, { headerRow }: Layout): boolean {
-  return headerRow !== null && cells.every((cell, index) => cell === headerRow.cells[index]);
-}
-
 /** Appends what `row` holds to `contents`. A row has one weigh-in for each reader. */
-function readRow(
-  row: SheetRow,
-  layout: Layout,
-  readers: readonly RowReader[],
-  contents: SheetContents,
-): void {
+function readRow(row: SheetRow, readers: readonly RowReader[], contents: SheetContents): void {
   const { lineNumber } = row;
-  const structureError = row.error ?? findFieldCountError(row, layout);
-  if (structureError !== undefined) {
-    contents.rowErrors.push({ lineNumber, message: structureError });
-    return;
-  }
-  if (isRepeatedHeader(row, layout)) return;
-
   const messages: string[] = [];
   const previousRowCount = contents.rows.length;
   for (const readWeighIn of readers) {
@@ -96,8 +74,13 @@ export async function readWeightRows(
     decimalSeparator: evidence.decimalSeparator,
   };
   const readers = columns.filter(hasWeights).map((column) => createRowReader(columns, column, format));
+  const findStructureError = createStructureValidator(layout);
   function readPage(page: SheetRow[]) {
-    for (const row of page) readRow(row, layout, readers, contents);
+    for (const row of page) {
+      const message = findStructureError(row);
+      if (message !== undefined) contents.rowErrors.push({ lineNumber: row.lineNumber, message });
+      else if (!isRepeatedHeader(row, layout)) readRow(row, readers, contents);
+    }
     assertRowCount(contents.rows.length);
   }
   await forEachPage(dataRows, readPage, onProgress);

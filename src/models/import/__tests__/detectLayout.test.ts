@@ -19,6 +19,7 @@ describe('roles', () => {
     ['Datum|Uhrzeit|Gewicht|Bemerkung', '13.01.2026|7:30|948|gut', 'date time weight note'],
     ['birdName|weight_g|foodType|feedG|date', 'Pip|212|Mouse|22|2026-01-13', 'bird weight food feed date'],
     ['Day|Date|Weight', 'Tue|2026-01-13|948', 'ignored date weight'],
+    ['Date|Scale weight', '2026-01-13|948', 'date weight'],
     ['Time|Grams', '2026-01-13 07:30|948', 'date weight'],
     ['Date|Target weight|Weight|Weight change', '2026-01-13|950|948|-2', 'date ignored weight ignored'],
     ['Date|Weight|Food', '2026-01-13|948|70', 'date weight feed'],
@@ -50,6 +51,7 @@ describe('roles', () => {
     'Date|A|B',
     'Date|Weight (g)|Weight (oz)',
     'Date|Weight before feed|Weight after feed',
+    'Date|Top weight|Fat weight',
     'Date|Weight 1|Weight 2',
     '2026-01-12|946|70',
   ])('leave the weight open under %j', (firstLine) => {

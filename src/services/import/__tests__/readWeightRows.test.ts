@@ -123,6 +123,22 @@ describe('a row', () => {
   });
 });
 
+it('lists unquoted decimal commas even when every row has one', async () => {
+  const { rowErrors } = await readLines('Date,Weight (g),Notes', '2026-01-12,946,5,', '2026-01-13,947,5,');
+  expect(rowErrors).toMatchObject([{ lineNumber: 2 }, { lineNumber: 3 }]);
+});
+
+describe('a further table', () => {
+  it.each([
+    ['in another unit', ['Date,Weight (oz)'], [948]],
+    ['under a name', ['Pip', 'Date,Weight (g)'], [948]],
+    ['under a month', ['February', 'Date,Weight (g)'], [948, 33]],
+  ])('%s, starting with %j, gives the weights %j', async (_description, headerLines, expected) => {
+    const { rows } = await readLines('Date,Weight (g)', '2026-01-12,948', ...headerLines, '2026-02-13,33');
+    expect(rows.map(({ weightG }) => weightG)).toEqual(expected);
+  });
+});
+
 describe('a column per bird', () => {
   it('gives each bird its own feed', async () => {
     const { rows } = await readLines(

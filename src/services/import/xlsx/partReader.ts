@@ -4,7 +4,7 @@ import type { Parts } from './unpackParts';
 import { createProgressReporter, type ProgressListener } from '../../bulkJob';
 
 /** Tag names have no namespace prefix. */
-export interface XmlHandlers {
+interface XmlHandlers {
   onOpenTag?(name: string, attributes: Record<string, string | undefined>): void;
   /** `text` is the element's content, if it has no child elements. */
   onCloseTag?(name: string, text: string): void;
