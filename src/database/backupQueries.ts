@@ -1,5 +1,5 @@
 import { BIRD_TABLE } from './birdRepository';
-import type { Database, SqlExecutor } from './connection';
+import type { SqlExecutor } from './connection';
 import { FLIGHT_TABLE } from './flightRepository';
 import { HEALTH_NOTE_TABLE } from './healthNoteRepository';
 import { ROUTE_POINT_TABLE } from './routePointRepository';
@@ -96,19 +96,6 @@ export async function deleteRoutes(executor: SqlExecutor, flightIds: readonly st
   await executor.run('DELETE FROM routePoints WHERE flightId IN (SELECT value FROM json_each(?))', [
     JSON.stringify(flightIds),
   ]);
-}
-
-/** Runs `task` in a transaction, discards its writes, and returns its result. */
-export function runDryTransaction<Result>(
-  database: Database,
-  task: (transaction: SqlExecutor) => Promise<Result>,
-): Promise<Result> {
-  return database.runTransaction(async (transaction) => {
-    await transaction.execute('SAVEPOINT dryRun');
-    const result = await task(transaction);
-    await transaction.execute('ROLLBACK TO dryRun');
-    return result;
-  });
 }
 
 export function isConstraintError(error: unknown): boolean {

@@ -16,6 +16,8 @@ export interface Database extends SqlExecutor {
    * so `task` must use only its `transaction` argument.
    */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Like `runTransaction`, but discards the writes of `task` even when it resolves. */
+  runDryTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -57,20 +59,28 @@ async function rollBack(driver: SqlDriver): Promise<void> {
 export function createDatabase(driver: SqlDriver): Database {
   const enqueue = createSerialQueue();
   const transaction = createExecutor(driver, (task) => task());
+
+  function enqueueTransaction<Result>(
+    task: (transaction: SqlExecutor) => Promise<Result>,
+    endStatement: 'COMMIT' | 'ROLLBACK',
+  ): Promise<Result> {
+    return enqueue(async () => {
+      await driver.execute('BEGIN');
+      try {
+        const result = await task(transaction);
+        await driver.execute(endStatement);
+        return result;
+      } catch (error) {
+        await rollBack(driver);
+        throw error;
+      }
+    });
+  }
+
   return {
     ...createExecutor(driver, enqueue),
-    runTransaction: (task) =>
-      enqueue(async () => {
-        await driver.execute('BEGIN');
-        try {
-          const result = await task(transaction);
-          await driver.execute('COMMIT');
-          return result;
-        } catch (error) {
-          await rollBack(driver);
-          throw error;
-        }
-      }),
+    runTransaction: (task) => enqueueTransaction(task, 'COMMIT'),
+    runDryTransaction: (task) => enqueueTransaction(task, 'ROLLBACK'),
     close: () => enqueue(() => driver.close()),
   };
 }

@@ -7,6 +7,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000; -- 16 MB, so that a search of ten years of entries stays in memory.
 `;
 

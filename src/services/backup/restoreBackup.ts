@@ -8,7 +8,7 @@ import { createRefusal } from './refusals';
 import type { RestoreSummary } from './restoreSummary';
 import { hasZipSignature } from './zipReader';
 import { openZipSource } from './zipSource';
-import { isConstraintError, runDryTransaction } from '../../database/backupQueries';
+import { isConstraintError } from '../../database/backupQueries';
 import { listBirds } from '../../database/birdRepository';
 import type { SqlExecutor } from '../../database/connection';
 import { saveSettings } from '../../database/settingsRepository';
@@ -75,7 +75,7 @@ export async function previewRestore(
   onProgress?: ProgressListener,
 ): Promise<RestoreSummary> {
   const photos: PhotoTarget = { ...photoStore, writeBytes: async () => undefined };
-  const { summary } = await runDryTransaction(database, (transaction) =>
+  const { summary } = await database.runDryTransaction((transaction) =>
     mergeFile(transaction, photos, file, onProgress),
   );
   return summary;
