@@ -65,7 +65,7 @@ test('import', async ({ page }) => {
   await pressAndCapture(page, 'Wind: Not imported', 'columns-role');
   await pressButton(page, 'Close');
   await pressButton(page, 'Continue');
-  await selectOption(page, /Day first/);
+  await selectOption(page, '3 Apr 2025');
   await captureScreen(page, 'import-questions');
   for (const option of await page.getByRole('radio', { name: 'Grams' }).all()) await option.click();
   await pressAndCapture(page, 'Continue', 'birds');

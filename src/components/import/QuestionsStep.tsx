@@ -47,7 +47,7 @@ export function QuestionsStep({ step, flow, actions }: StepProps<'questions'>) {
   function createDateOption(cell: Cell, value: DateOrder, orderLabel: string): Option<DateOrder> {
     const date = parseDate(cell, value);
     const dateText = date && formatDate(new Date(date.year, date.month - 1, date.day).getTime());
-    return { value, label: dateText ? `${dateText}\n${orderLabel}` : orderLabel };
+    return { value, label: dateText ?? orderLabel };
   }
 
   return (
@@ -70,7 +70,7 @@ export function QuestionsStep({ step, flow, actions }: StepProps<'questions'>) {
       {ambiguousCells.dateOrder !== undefined && (
         <Question
           label="Dates"
-          question={`Which day is ${ambiguousCells.dateOrder}?`}
+          question={`How should ${ambiguousCells.dateOrder} be read?`}
           options={[
             createDateOption(ambiguousCells.dateOrder, 'dmy', 'Day first'),
             createDateOption(ambiguousCells.dateOrder, 'mdy', 'Month first'),

@@ -4,16 +4,16 @@ import { indexWords, normalizeCell } from './sheet';
 
 /** In order of precedence: "Bird weight" is a weight, and "Food weight" is a feed. */
 const WORDS_BY_TOPIC = {
+  note:
+    'note notes comment comments remark remarks observation observations memo details description ' +
+    'notiz notizen bemerkung bemerkungen kommentar remarque remarques commentaire commentaires ' +
+    'notas observaciones opmerking opmerkingen behaviour behavior',
   unrelated:
     'target goal ideal change diff difference delta loss gain lost avg average mean total percent trend ' +
     'temp temperature wind humidity weather distance duration age week year month ring species sex ' +
     'hatch hatched birth born kills flights quarry wellness row index number',
   date: 'date dates day datetime timestamp when datum fecha data jour tag',
   time: 'time hour heure zeit uhrzeit hora ora tijd',
-  note:
-    'note notes comment comments remark remarks observation observations memo details description ' +
-    'notiz notizen bemerkung bemerkungen kommentar remarque remarques commentaire commentaires ' +
-    'notas observaciones opmerking opmerkingen behaviour behavior',
   unit: 'unit units uom',
   feed:
     'feed food fed feeding ration rations meal diet eaten intake futter atzung nourriture comida ' +

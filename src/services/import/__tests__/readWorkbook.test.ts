@@ -8,7 +8,7 @@ import { setTimeZone } from '../../../../test/timeZone';
 import { createWorkbookBytes, type WorkbookValue } from '../../../../test/workbook';
 import type { PickedFile } from '../../../device/files';
 import { escapeSpreadsheetText } from '../../../models/spreadsheetText';
-import { BYTES_PER_MEGABYTE } from '../../readPickedFile';
+import { BYTES_PER_MEGABYTE, readPickedFile } from '../../readPickedFile';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../limits';
 import { readWorkbook } from '../readWorkbook';
 
@@ -33,7 +33,7 @@ function createRawXlsxFile(rowsXml: string, { stringsXml = '', date1904 = 0 } = 
       <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
   };
   const entries = Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)]);
-  return createMemoryFile('log.xlsx', zipSync(Object.fromEntries(entries)));
+  return createMemoryFile('log.xlsx', zipSync(Object.fromEntries(entries), { level: 0 }));
 }
 
 function expectRefusal(file: PickedFile, userMessage: RegExp) {
@@ -184,6 +184,12 @@ describe('refuses', () => {
       createMemoryFile('log.ods', zipSync({ 'content.xml': strToU8('<a/>') })),
       /not an Excel workbook/,
     ));
+
+  it('a workbook with a corrupted value', () => {
+    const bytes = Buffer.from(readPickedFile(createRawXlsxFile('<row><c><v>948</v></c></row>'), 1));
+    bytes.write('148', bytes.indexOf('948'));
+    return expectRefusal(createMemoryFile('log.xlsx', bytes), /damaged/);
+  });
 
   it('a truncated workbook', async () => {
     const bytes = await createWorkbookBytes({ Log: [HEADER.split(',')] });

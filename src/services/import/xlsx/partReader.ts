@@ -1,7 +1,14 @@
+import { buf as computeCrc32 } from 'crc-32';
+import { Inflate } from 'fflate';
 import { SaxesParser } from 'saxes';
 
-import type { Parts } from './unpackParts';
+import { readDirectory, ZIP_METHODS, type ZipEntry } from '../../backup/zipReader';
 import { createProgressReporter, type ProgressListener } from '../../bulkJob';
+import { BYTES_PER_MEGABYTE } from '../../readPickedFile';
+import { createLimitError, MAX_UNPACKED_MEGABYTES } from '../limits';
+
+/** Sheet XML inflates about tenfold. */
+const PACKED_CHUNK_BYTES = 8 * 1024;
 
 /** Tag names have no namespace prefix. */
 interface XmlHandlers {
@@ -28,18 +35,60 @@ function createParser({ onOpenTag, onCloseTag }: XmlHandlers) {
   return parser;
 }
 
-/** The reader yields to the event loop between chunks, and reports its progress through all of `parts`. */
-export function createPartReader(parts: Parts, onProgress: ProgressListener): PartReader {
-  const totalBytes = [...parts.values()].flat().reduce((sum, chunk) => sum + chunk.length, 0);
+/** Backup's refusals are worded for backups, so a damaged directory becomes a plain Error. */
+function listXmlEntries(bytes: Uint8Array): ZipEntry[] {
+  const readBytes = (offset: number, length: number) => bytes.subarray(offset, offset + length);
+  try {
+    const entries = readDirectory({ sizeBytes: bytes.length, readBytes, close: () => undefined });
+    return [...entries.values()].filter(({ name }) => /\.(xml|rels)$/.test(name));
+  } catch (error) {
+    throw new Error(`Invalid ZIP directory: ${String(error)}`, { cause: error });
+  }
+}
+
+/** Yields an entry's bytes in chunks. Throws once they exceed its declared size, or if its CRC differs. */
+function* unpackEntry(bytes: Uint8Array, entry: ZipEntry): Generator<Uint8Array> {
+  const data = bytes.subarray(entry.dataOffset, entry.dataOffset + entry.compressedBytes);
+  const chunks: Uint8Array[] = [];
+  const inflater = new Inflate((chunk) => chunks.push(chunk));
+  let unpackedBytes = 0;
+  let crc = 0;
+
+  for (let offset = 0; offset < data.length; offset += PACKED_CHUNK_BYTES) {
+    const packedChunk = data.subarray(offset, offset + PACKED_CHUNK_BYTES);
+    if (entry.method === ZIP_METHODS.stored) chunks.push(packedChunk);
+    else inflater.push(packedChunk, offset + PACKED_CHUNK_BYTES >= data.length);
+
+    for (const chunk of chunks.splice(0)) {
+      unpackedBytes += chunk.length;
+      if (unpackedBytes > entry.sizeBytes)
+        throw new Error(`${entry.name} exceeds sizeBytes ${entry.sizeBytes}`);
+      crc = computeCrc32(chunk, crc);
+      yield chunk;
+    }
+  }
+  if (crc !== entry.crc) throw new Error(`CRC mismatch in ${entry.name}`);
+}
+
+/** Refuses an archive above the unpacked limit. The reader lets the screen render between chunks. */
+export function createPartReader(bytes: Uint8Array, onProgress?: ProgressListener): PartReader {
+  const entries = listXmlEntries(bytes);
+  const totalBytes = entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  if (totalBytes > MAX_UNPACKED_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw createLimitError(
+      `Unpacked totalBytes ${totalBytes} exceeds ${MAX_UNPACKED_MEGABYTES} MB`,
+      `${MAX_UNPACKED_MEGABYTES} MB of data once unpacked`,
+    );
+  }
   const reportProgress = createProgressReporter(onProgress);
   let parsedBytes = 0;
 
   return async (path, handlers) => {
-    const chunks = parts.get(path);
-    if (chunks === undefined) throw new Error(`Archive has no part ${path}`);
+    const entry = entries.find(({ name }) => name === path);
+    if (entry === undefined) throw new Error(`Archive has no part ${path}`);
     const parser = createParser(handlers);
     const decoder = new TextDecoder();
-    for (const chunk of chunks) {
+    for (const chunk of unpackEntry(bytes, entry)) {
       parser.write(decoder.decode(chunk, { stream: true }));
       parsedBytes += chunk.length;
       await reportProgress(parsedBytes / totalBytes);

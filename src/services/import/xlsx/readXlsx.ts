@@ -1,13 +1,9 @@
 import { decodeXlsxText, isDateFormat } from './cellValues';
 import { createPartReader, type PartReader } from './partReader';
 import { readSheetRows } from './readSheetRows';
-import { unpackParts } from './unpackParts';
 import { UserFacingError } from '../../../models/errors';
 import type { Sheet } from '../../../models/import/sheet';
 import type { ProgressListener } from '../../bulkJob';
-
-/** Inflating takes about this share of the time, and parsing the rest. */
-const UNPACK_SHARE = 0.15;
 
 /** Returns the id, kind and archive path of each part that the workbook refers to. */
 async function readRelationships(readPart: PartReader) {
@@ -92,10 +88,7 @@ async function readSheets(readPart: PartReader): Promise<Sheet[]> {
 /** Streams the workbook, because read-excel-file parses in one call that blocks the screen for seconds. */
 export async function readXlsx(bytes: Uint8Array, onProgress?: ProgressListener): Promise<Sheet[]> {
   try {
-    const parts = await unpackParts(bytes, (fraction) => onProgress?.(fraction * UNPACK_SHARE));
-    return await readSheets(
-      createPartReader(parts, (fraction) => onProgress?.(UNPACK_SHARE + fraction * (1 - UNPACK_SHARE))),
-    );
+    return await readSheets(createPartReader(bytes, onProgress));
   } catch (error) {
     if (error instanceof UserFacingError) throw error;
     throw new UserFacingError(
