@@ -35,7 +35,7 @@ module.exports = defineConfig([
         {
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'parent', 'sibling'],
         },
       ],
       'no-empty': 'error',

@@ -1,5 +1,6 @@
-import { createFakeControl } from './fakes/fakeControl';
 import type { Weather, WeatherProvider } from '../src/device/weather';
+
+import { createFakeControl } from './fakes/fakeControl';
 
 export const FAKE_WEATHER: Weather = {
   tempC: 12,

@@ -4,6 +4,7 @@ import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
+
 import { FakeDialogHost } from './fakes/fakeDialogs';
 import { DevMenu } from './menu/DevMenu';
 

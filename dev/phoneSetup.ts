@@ -1,11 +1,12 @@
-import { createFakeWeather } from './fakeWeather';
-import { createFakeControl } from './fakes/fakeControl';
-import { createFakeLocation } from './fakes/fakeLocation';
 import { defineLocationTask, expoLocation } from '../src/device/expoLocation';
 import type { LocationSource } from '../src/device/location';
 import type { Dependencies } from '../src/services/dependencies';
 import { deviceDependencies } from '../src/services/deviceDependencies';
 import { createLocationTaskListener } from '../src/services/flights/sharedRecorder';
+
+import { createFakeWeather } from './fakeWeather';
+import { createFakeControl } from './fakes/fakeControl';
+import { createFakeLocation } from './fakes/fakeLocation';
 
 const weatherProvider = createFakeWeather();
 const fakeLocation = createFakeLocation();

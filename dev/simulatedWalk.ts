@@ -1,6 +1,7 @@
-import { createRandom } from './random';
 import { applyOffset } from '../src/models/geometry';
 import type { LocationFix } from '../src/models/recording/fix';
+
+import { createRandom } from './random';
 
 interface WalkOptions {
   seed: number;

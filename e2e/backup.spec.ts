@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test';
 
-import { findText, launchApp, loadSampleData, pickFile, pressButton, pressTab } from './actions';
-import { deleteAllData, downloadBackup, downloadJsonExport } from './backupActions';
-import { test } from './fixtures';
 import { createRandom } from '../dev/random';
 import { generateRoute } from '../dev/sampleData/generateRecords';
 import { DEFAULT_SETTINGS } from '../src/models/settings';
 import { buildBird, buildFlight, buildWeightLog } from '../test/records';
+
+import { findText, launchApp, loadSampleData, pickFile, pressButton, pressTab } from './actions';
+import { deleteAllData, downloadBackup, downloadJsonExport } from './backupActions';
+import { test } from './fixtures';
 
 test('a backup brings back every record after Delete all data', async ({ page }) => {
   await launchApp(page);

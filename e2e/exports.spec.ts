@@ -2,9 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
+import { buildGpx, TIMED_POINTS } from '../test/gpx';
+
 import { findText, launchApp, loadSampleData, pickFile, pressButton, pressTab } from './actions';
 import { test } from './fixtures';
-import { buildGpx, TIMED_POINTS } from '../test/gpx';
 
 /** The browser's stand-in for the share sheet downloads the file. */
 async function shareFile(page: Page, buttonName: string | RegExp) {

@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import { createWorkbookBytes } from '../test/workbook';
+
 import { enterText, findText, launchApp, pickFile, pressButton, pressTab, selectOption } from './actions';
 import { test } from './fixtures';
-import { createWorkbookBytes } from '../test/workbook';
 
 const AMBIGUOUS_CSV = Buffer.from(
   'date,bird,weight\n03/04/2026,Pip,200\n04/04/2026,Pip,201\n05/04/2026,Pip,-5',

@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { createFakeNotifications } from '../dev/fakes/fakeNotifications';
+
 import { findText, launchApp, loadSampleData, pickDateTime, pressSwitch, pressTab } from './actions';
 import { test } from './fixtures';
-import type { createFakeNotifications } from '../dev/fakes/fakeNotifications';
 
 /** A global of the page, set by the dev entry. */
 declare const fakeNotifications: ReturnType<typeof createFakeNotifications>;

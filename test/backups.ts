@@ -1,8 +1,5 @@
 import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 
-import { openTestDatabase } from './database';
-import { createTestFakes } from './fakes';
-import { insertRecords, type TestRecords } from './records';
 import { createMemoryFile } from '../dev/fakes/fakeFiles';
 import type { SqlExecutor } from '../src/database/connection';
 import { convertFlightRow, type FlightRow } from '../src/database/flightRepository';
@@ -15,6 +12,10 @@ import type { WeightLog } from '../src/models/weightLog';
 import { createBackup } from '../src/services/backup/createBackup';
 import { exportJson } from '../src/services/backup/exportJson';
 import { restoreBackup } from '../src/services/backup/restoreBackup';
+
+import { openTestDatabase } from './database';
+import { createTestFakes } from './fakes';
+import { insertRecords, type TestRecords } from './records';
 
 export interface PhoneData extends TestRecords {
   /** Base64 by path. */

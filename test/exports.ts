@@ -1,8 +1,9 @@
+import { createMemoryFile } from '../dev/fakes/fakeFiles';
+import type { ExportedFile } from '../src/device/files';
+
 import { openTestDatabase } from './database';
 import { createTestFakes } from './fakes';
 import { insertRecords, type TestRecords } from './records';
-import { createMemoryFile } from '../dev/fakes/fakeFiles';
-import type { ExportedFile } from '../src/device/files';
 
 /** The context of an export service, on real SQLite that holds `records`. */
 export async function createExportContext(records: TestRecords) {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { TEST_LOCALE } from './formatter';
 import { createFakeWeather } from '../dev/fakeWeather';
 import { createFakeConnectivity } from '../dev/fakes/fakeConnectivity';
 import { createFakeFiles } from '../dev/fakes/fakeFiles';
@@ -11,6 +10,8 @@ import { createFakePhotoStore } from '../dev/fakes/fakePhotoStore';
 import { createFakePrinter } from '../dev/fakes/fakePrinter';
 import { createFakeSharing } from '../dev/fakes/fakeSharing';
 import { createDatabaseControl } from '../dev/fakes/fakeSqlDriver';
+
+import { TEST_LOCALE } from './formatter';
 
 export const PICKED_PHOTO_BASE64 = btoa('picked photo');
 

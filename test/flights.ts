@@ -1,13 +1,14 @@
 import { act } from '@testing-library/react-native';
 
+import type { SqlExecutor } from '../src/database/connection';
+import { convertFlightRow, type FlightRow } from '../src/database/flightRepository';
+import type { Flight } from '../src/models/flight';
+
 import { advanceClock, flushUpdates, pressButton } from './actions';
 import type { TestFakes } from './fakes';
 import { buildFix } from './fixes';
 import { buildBird, type TestRecords } from './records';
 import { renderApp } from './renderApp';
-import type { SqlExecutor } from '../src/database/connection';
-import { convertFlightRow, type FlightRow } from '../src/database/flightRepository';
-import type { Flight } from '../src/models/flight';
 
 export async function listAllFlights(executor: SqlExecutor): Promise<Flight[]> {
   return (await executor.getAll<FlightRow>('SELECT * FROM flights ORDER BY startedAt')).map(convertFlightRow);

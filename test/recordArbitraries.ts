@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import type { PhoneData } from './backups';
 import {
   ARCHIVE_REASONS,
   type Bird,
@@ -11,6 +10,8 @@ import {
 } from '../src/models/bird';
 import { MOLT_STAGES, PLUMAGES } from '../src/models/healthNote';
 import { CASTINGS, MUTES } from '../src/models/weightLog';
+
+import type { PhoneData } from './backups';
 
 const createRecord = <Value>(model: { [Key in keyof Value]: fc.Arbitrary<Value[Key]> }) =>
   fc.record<Value>(model, { noNullPrototype: true });

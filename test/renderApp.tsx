@@ -1,8 +1,5 @@
 import { act, configure, render, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from './actions';
-import { createTestFakes, type TestFakes } from './fakes';
-import { insertRecords, type TestRecords } from './records';
 import { FakeDateTimePicker } from '../dev/fakes/FakeDateTimePicker';
 import { closeFakeDialog, FakeDialogHost, fakeDialogs } from '../dev/fakes/fakeDialogs';
 import { injectSqlFailures } from '../dev/fakes/fakeSqlDriver';
@@ -12,6 +9,10 @@ import { createDatabase } from '../src/database/connection';
 import { openDatabase } from '../src/database/openDatabase';
 import type { Dependencies } from '../src/services/dependencies';
 import { useSettingsStore } from '../src/stores/settingsStore';
+
+import { flushUpdates } from './actions';
+import { createTestFakes, type TestFakes } from './fakes';
+import { insertRecords, type TestRecords } from './records';
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -1,7 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { buildWeightLog } from './records';
 import type { WeightLog } from '../src/models/weightLog';
+
+import { buildWeightLog } from './records';
 
 /** The default time of `buildWeightLog()`: 12:00 on the day of TEST_NOW. */
 export const WEIGH_IN_AT = buildWeightLog().loggedAt;

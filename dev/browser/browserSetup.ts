@@ -1,4 +1,3 @@
-import { downloadFile, pickBrowserFile, pickBrowserPhotoBase64 } from './browserFiles';
 import { createDatabaseGetter } from '../../src/database/openDatabase';
 import { openExpoSqlDriver } from '../../src/device/expoSqlDriver';
 import { expoSystem } from '../../src/device/expoSystem';
@@ -17,6 +16,8 @@ import { createFakePhotoStore } from '../fakes/fakePhotoStore';
 import { createFakePrinter } from '../fakes/fakePrinter';
 import { createFakeSharing } from '../fakes/fakeSharing';
 import { createDatabaseControl, injectSqlFailures } from '../fakes/fakeSqlDriver';
+
+import { downloadFile, pickBrowserFile, pickBrowserPhotoBase64 } from './browserFiles';
 
 const databaseControl = createDatabaseControl();
 const connectivity = createFakeConnectivity();

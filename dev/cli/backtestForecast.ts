@@ -1,5 +1,6 @@
-import { runCommand } from './runCommand';
 import { backtestFile } from '../forecast/backtest';
+
+import { runCommand } from './runCommand';
 
 runCommand(async ([filePath, ...surplusArguments]) => {
   if (filePath === undefined || surplusArguments.length > 0) throw new Error('Usage: backtest-forecast FILE');

@@ -2,13 +2,14 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { runCommand } from './runCommand';
 import type { PickedFile } from '../../src/device/files';
 import { DATE_ORDERS } from '../../src/models/import/parseDate';
 import { readGpxFile } from '../../src/services/gpx/readGpxFile';
 import { readWeightRows } from '../../src/services/import/readWeightRows';
 import { readWorkbook } from '../../src/services/import/readWorkbook';
 import { createNodePickedFile } from '../node/nodePickedFile';
+
+import { runCommand } from './runCommand';
 
 const USAGE =
   'Usage: inspect-import FILE [--weight-unit g|oz] [--feed-unit g|oz] [--date-order dmy|mdy] [--sheet NAME]';

@@ -1,7 +1,8 @@
-import { runCommand } from './runCommand';
 import { measureAccuracy } from '../forecast/backtest';
 import { readWeighInFile } from '../forecast/readWeighInFile';
 import { BIRD_PROFILES, LIMIT_PROFILES, simulateBirds } from '../forecast/simulateBird';
+
+import { runCommand } from './runCommand';
 
 /** Prints the forecast's accuracy on each given log, and on each simulated profile. */
 runCommand(async (filePaths) => {

@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { z } from 'zod';
 
-import { runCommand } from './runCommand';
 import { replayEvents, routeFileSchema } from '../node/replayEvents';
+
+import { runCommand } from './runCommand';
 
 runCommand(async ([filePath]) => {
   if (filePath === undefined) throw new Error('Usage: npm run -s replay-route -- FILE');

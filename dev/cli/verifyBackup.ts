@@ -2,13 +2,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { runCommand } from './runCommand';
 import { countRows } from '../../src/database/backupQueries';
 import { openDatabase } from '../../src/database/openDatabase';
 import { restoreBackup } from '../../src/services/backup/restoreBackup';
 import { createFakePhotoStore } from '../fakes/fakePhotoStore';
 import { createNodePickedFile } from '../node/nodePickedFile';
 import { openNodeSqlDriver } from '../node/nodeSqlDriver';
+
+import { runCommand } from './runCommand';
 
 runCommand(async ([filePath]) => {
   if (filePath === undefined) throw new Error('Usage: npm run -s verify-backup -- FILE');

@@ -1,5 +1,6 @@
-import { createFakeControl } from './fakeControl';
 import type { Files, PickedFile } from '../../src/device/files';
+
+import { createFakeControl } from './fakeControl';
 
 export function createMemoryFile(name: string, bytes: Uint8Array): PickedFile {
   return {

@@ -1,7 +1,8 @@
-import { createFakeControl } from './fakeControl';
 import type { FixListener, LocationPermission, LocationSource } from '../../src/device/location';
 import type { LocationFix } from '../../src/models/recording/fix';
 import { createSimulatedWalk } from '../simulatedWalk';
+
+import { createFakeControl } from './fakeControl';
 
 const SPEEDS_MPS = { walking: 1.25, driving: 8, standing: 0 };
 

@@ -1,7 +1,8 @@
 import { set } from 'date-fns/set';
 
-import { createFakeControl } from './fakeControl';
 import type { DailyNotification, Notifications } from '../../src/device/notifications';
+
+import { createFakeControl } from './fakeControl';
 
 interface FakeSchedule extends DailyNotification {
   /** The scheduled time on the day of scheduling. As on Android, a time zone change does not move it. */

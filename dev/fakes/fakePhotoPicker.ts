@@ -1,5 +1,6 @@
-import { createFakeControl } from './fakeControl';
 import type { PhotoPicker, PhotoPickResult } from '../../src/device/photoPicker';
+
+import { createFakeControl } from './fakeControl';
 
 /** `pickBase64` resolves to a JPEG, or to null when the user cancels. */
 export function createFakePhotoPicker(pickBase64: () => Promise<string | null>) {

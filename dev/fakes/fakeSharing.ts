@@ -1,6 +1,7 @@
-import type { FakeFiles } from './fakeFiles';
 import type { ExportedFile } from '../../src/device/files';
 import type { FileType } from '../../src/device/sharing';
+
+import type { FakeFiles } from './fakeFiles';
 
 export interface SharedFile extends FileType {
   name: string;

@@ -1,5 +1,6 @@
-import { createFakeControl } from './fakeControl';
 import type { SqlDriver } from '../../src/device/sqlDriver';
+
+import { createFakeControl } from './fakeControl';
 
 export function createDatabaseControl() {
   return createFakeControl('Database', ['working', 'writes fail', 'reads fail']);

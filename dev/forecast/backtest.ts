@@ -1,7 +1,8 @@
-import { readWeighInFile } from './readWeighInFile';
 import type { WeighInHistory } from '../../src/models/forecast/history';
 import { backtestWeighIn } from '../../src/models/forecast/prediction';
 import { roundToDecimals } from '../../src/models/units';
+
+import { readWeighInFile } from './readWeighInFile';
 
 /** Omits the rows for which the app would have had no prediction. */
 export async function backtestFile(filePath: string) {

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { openNodeSqlDriver } from './nodeSqlDriver';
 import { saveBird } from '../../src/database/birdRepository';
 import { openDatabase } from '../../src/database/openDatabase';
 import { loadRecording } from '../../src/database/recordingRepository';
@@ -9,6 +8,8 @@ import { Recorder } from '../../src/services/flights/recorder';
 import { createFakeLocation } from '../fakes/fakeLocation';
 import { generateBird } from '../sampleData/generateRecords';
 import { SEASON_BIRDS } from '../sampleData/sampleBirds';
+
+import { openNodeSqlDriver } from './nodeSqlDriver';
 
 const timestampSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
 

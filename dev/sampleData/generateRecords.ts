@@ -7,6 +7,7 @@ import { convertToRadians, EARTH_RADIUS_M, getRouteDistanceM } from '../../src/m
 import { type HealthNote, MOLT_STAGES } from '../../src/models/healthNote';
 import type { WeightLog } from '../../src/models/weightLog';
 import type { Random } from '../random';
+
 import type { SampleBird } from './sampleBirds';
 
 const MINUTE_MS = 60_000;

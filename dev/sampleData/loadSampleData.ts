@@ -8,6 +8,7 @@ import { insertRoutePoints } from '../../src/database/routePointRepository';
 import { insertRows } from '../../src/database/table';
 import { WEIGHT_LOG_TABLE } from '../../src/database/weightLogRepository';
 import { createRandom } from '../random';
+
 import { generateBird, generateFlight, generateHealthNote, generateWeightLogs } from './generateRecords';
 import { LONG_TEXT_BIRDS, type SampleBird, SEASON_BIRDS, TEN_YEAR_BIRDS } from './sampleBirds';
 

@@ -12,6 +12,7 @@ import {
 } from '../actions';
 import { deleteAllData, downloadBackup, downloadJsonExport } from '../backupActions';
 import { test } from '../fixtures';
+
 import { captureScreen, captureScreenEnd } from './captureScreen';
 
 async function previewFile(page: Page, buttonName: string, file: { name: string; buffer: Buffer }) {

@@ -1,5 +1,6 @@
 import { enterText, launchApp, loadSampleData, pressButton, selectOption } from '../actions';
 import { test } from '../fixtures';
+
 import { captureScreen, captureScreenEnd } from './captureScreen';
 
 test('new bird', async ({ page }) => {

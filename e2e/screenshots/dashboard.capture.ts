@@ -1,5 +1,6 @@
 import { launchApp, loadSampleData, pressTab, selectOption, setFakeMode } from '../actions';
 import { test } from '../fixtures';
+
 import { captureScreen, captureScreenEnd } from './captureScreen';
 
 test('dashboard and settings', async ({ page }) => {

@@ -13,6 +13,7 @@ import {
   setFakeMode,
 } from '../actions';
 import { BROWSER_NOW, test } from '../fixtures';
+
 import { captureScreen, captureScreenEnd } from './captureScreen';
 
 const ROUTE = generateRoute('', BROWSER_NOW - 86_400_000, 90, createRandom(3));

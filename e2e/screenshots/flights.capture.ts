@@ -13,6 +13,7 @@ import {
 } from '../actions';
 import { test } from '../fixtures';
 import { advanceClock, startFlight } from '../flightActions';
+
 import { captureScreen, captureScreenEnd } from './captureScreen';
 
 test('recorded flight', async ({ page }) => {

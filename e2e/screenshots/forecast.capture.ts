@@ -13,6 +13,7 @@ import {
   setFakeMode,
 } from '../actions';
 import { test } from '../fixtures';
+
 import { captureScreen, captureScreenEnd } from './captureScreen';
 
 async function captureForecastCard(page: Page, name: string): Promise<void> {

@@ -13,6 +13,7 @@ import {
   setFakeMode,
 } from '../actions';
 import { test } from '../fixtures';
+
 import { captureScreen } from './captureScreen';
 
 const SEASON_ROWS = [

@@ -12,6 +12,7 @@ import {
   setFakeMode,
 } from '../actions';
 import { test } from '../fixtures';
+
 import { captureScreen, captureScreenEnd } from './captureScreen';
 
 async function openFirstEntry(page: Page, chipName: string) {

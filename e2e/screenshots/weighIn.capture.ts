@@ -8,6 +8,7 @@ import {
   setFakeMode,
 } from '../actions';
 import { BROWSER_NOW, test } from '../fixtures';
+
 import { captureScreen } from './captureScreen';
 
 const NEXT_AFTERNOON = BROWSER_NOW + 22 * 3_600_000;

@@ -1,3 +1,8 @@
+import type { Bird } from '../models/bird';
+import type { Flight, RoutePoint } from '../models/flight';
+import type { HealthNote } from '../models/healthNote';
+import type { WeightLog } from '../models/weightLog';
+
 import { BIRD_TABLE } from './birdRepository';
 import type { SqlExecutor } from './connection';
 import { FLIGHT_TABLE } from './flightRepository';
@@ -5,10 +10,6 @@ import { HEALTH_NOTE_TABLE } from './healthNoteRepository';
 import { ROUTE_POINT_TABLE } from './routePointRepository';
 import type { Table } from './table';
 import { WEIGHT_LOG_TABLE } from './weightLogRepository';
-import type { Bird } from '../models/bird';
-import type { Flight, RoutePoint } from '../models/flight';
-import type { HealthNote } from '../models/healthNote';
-import type { WeightLog } from '../models/weightLog';
 
 /** The row type of each table that is backed up. */
 export interface RecordTypes {

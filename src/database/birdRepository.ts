@@ -1,6 +1,7 @@
+import { type Bird, birdFields } from '../models/bird';
+
 import type { SqlExecutor } from './connection';
 import { defineTable, deleteRowById, getRowById, upsertRow } from './table';
-import { type Bird, birdFields } from '../models/bird';
 
 export const BIRD_TABLE = defineTable<Bird>('birds', birdFields);
 

@@ -1,5 +1,6 @@
-import type { SqlExecutor } from './connection';
 import type { Bird } from '../models/bird';
+
+import type { SqlExecutor } from './connection';
 
 export type BirdWithLastWeight = Bird &
   ({ lastWeightG: number; lastLoggedAt: number } | { lastWeightG: null; lastLoggedAt: null });

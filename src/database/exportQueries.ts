@@ -1,9 +1,10 @@
-import type { SqlExecutor } from './connection';
-import { convertFlightRow, type FlightRow } from './flightRepository';
 import type { Bird } from '../models/bird';
 import type { Flight } from '../models/flight';
 import type { HealthNote } from '../models/healthNote';
 import type { WeightLog } from '../models/weightLog';
+
+import type { SqlExecutor } from './connection';
+import { convertFlightRow, type FlightRow } from './flightRepository';
 
 const PAGE_ROW_COUNT = 250;
 

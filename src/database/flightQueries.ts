@@ -1,7 +1,8 @@
-import type { SqlExecutor } from './connection';
-import { convertFlightRow, type FlightRow } from './flightRepository';
 import type { Flight } from '../models/flight';
 import type { TimeRange } from '../models/flights/season';
+
+import type { SqlExecutor } from './connection';
+import { convertFlightRow, type FlightRow } from './flightRepository';
 
 export interface QuarryTotals {
   /** Null groups the flights that name no quarry. */

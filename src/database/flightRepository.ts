@@ -1,6 +1,7 @@
+import { type Flight, flightSchema } from '../models/flight';
+
 import type { SqlExecutor } from './connection';
 import { defineTable, deleteRowById, upsertRow } from './table';
-import { type Flight, flightSchema } from '../models/flight';
 
 export const FLIGHT_TABLE = defineTable<Flight>('flights', flightSchema.shape);
 

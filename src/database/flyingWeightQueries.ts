@@ -1,6 +1,7 @@
-import type { SqlExecutor } from './connection';
 import type { PerformanceSample } from '../models/flyingWeight';
 import { RECENT_WEIGH_IN_MS } from '../models/weightLog';
+
+import type { SqlExecutor } from './connection';
 
 /** About a year: a bird's flying weight changes with its age and fitness. */
 const WEIGH_IN_COUNT = 365;

@@ -1,6 +1,7 @@
-import type { SqlExecutor } from './connection';
 import type { IdentifiedWeighIn } from '../models/forecast/forecast';
 import type { Kill } from '../models/forecast/history';
+
+import type { SqlExecutor } from './connection';
 
 /** About a year. The limit keeps the read constant in time, and lets a mistyped old feed lapse. */
 const LARGEST_FEED_LOG_COUNT = 365;

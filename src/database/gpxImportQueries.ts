@@ -1,5 +1,6 @@
-import type { SqlExecutor } from './connection';
 import type { Bird } from '../models/bird';
+
+import type { SqlExecutor } from './connection';
 
 /**
  * Returns the birds that have a flight starting at `startedAt`. A recorded flight starts before its first

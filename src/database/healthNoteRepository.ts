@@ -1,6 +1,7 @@
+import { type FeatherCondition, type HealthNote, healthNoteSchema } from '../models/healthNote';
+
 import type { SqlExecutor } from './connection';
 import { defineTable, deleteRowById, getRowById, upsertRow } from './table';
-import { type FeatherCondition, type HealthNote, healthNoteSchema } from '../models/healthNote';
 
 export const HEALTH_NOTE_TABLE = defineTable<HealthNote>('healthNotes', healthNoteSchema.shape);
 

@@ -1,5 +1,6 @@
-import type { Database } from './connection';
 import { UserFacingError } from '../models/errors';
+
+import type { Database } from './connection';
 import { INITIAL_SCHEMA } from './migrations/001-initialSchema';
 
 /** Append only: the migration at index N upgrades schema version N to N + 1. */

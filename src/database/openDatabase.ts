@@ -1,6 +1,7 @@
+import type { SqlDriver } from '../device/sqlDriver';
+
 import { createDatabase, type Database } from './connection';
 import { migrateDatabase } from './migrateDatabase';
-import type { SqlDriver } from '../device/sqlDriver';
 
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;

@@ -1,9 +1,10 @@
+import { type Flight, routePointSchema } from '../models/flight';
+import { getPendingPoints, type Recording, restoreRecording } from '../models/recording/recording';
+
 import type { Database, SqlExecutor } from './connection';
 import { convertFlightRow, FLIGHT_TABLE, type FlightRow, saveFlight } from './flightRepository';
 import { insertRoutePoints, listRoutePoints } from './routePointRepository';
 import { insertRows } from './table';
-import { type Flight, routePointSchema } from '../models/flight';
-import { getPendingPoints, type Recording, restoreRecording } from '../models/recording/recording';
 
 async function saveCheckpoint(executor: SqlExecutor, recording: Recording): Promise<void> {
   const { flight, activeDurationMs, lastActiveAt } = recording;

@@ -1,7 +1,8 @@
-import type { SqlExecutor } from './connection';
-import { defineTable, insertRows } from './table';
 import { type RoutePoint, routePointSchema } from '../models/flight';
 import type { OutlinePoint } from '../models/flights/routeOutline';
+
+import type { SqlExecutor } from './connection';
+import { defineTable, insertRows } from './table';
 
 export const ROUTE_POINT_TABLE = defineTable<RoutePoint>('routePoints', routePointSchema.shape);
 

@@ -1,6 +1,7 @@
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../models/settings';
+
 import type { SqlExecutor } from './connection';
 import { defineTable, upsertRow } from './table';
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../models/settings';
 
 const SETTINGS_TABLE = defineTable<Settings & { id: number }>('settings', {
   id: null,

@@ -1,5 +1,6 @@
-import type { SqlExecutor } from './connection';
 import type { SqlValue } from '../device/sqlDriver';
+
+import type { SqlExecutor } from './connection';
 
 type FieldValue = SqlValue | boolean;
 type Fields<Row> = { [Column in keyof Row]: FieldValue };

@@ -1,5 +1,6 @@
-import type { SqlExecutor } from './connection';
 import type { WeightHistory, WeightPoint } from '../models/weightHistory';
+
+import type { SqlExecutor } from './connection';
 
 /** Each bucket yields at most two points. */
 const BUCKET_COUNT = 60;

@@ -1,5 +1,6 @@
-import type { SqlExecutor } from './connection';
 import type { StoredWeight } from '../models/import/findDuplicates';
+
+import type { SqlExecutor } from './connection';
 
 interface LogRange {
   birdId: string;

@@ -1,6 +1,7 @@
+import { type WeightLog, weightLogSchema } from '../models/weightLog';
+
 import type { SqlExecutor } from './connection';
 import { defineTable, deleteRowById, getRowById, upsertRow } from './table';
-import { type WeightLog, weightLogSchema } from '../models/weightLog';
 
 export const WEIGHT_LOG_TABLE = defineTable<WeightLog>('weightLogs', weightLogSchema.shape);
 

@@ -3,10 +3,11 @@ import { type ComponentType, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
-import type { RouteMapProps } from './routeMap';
 import { getRouteViewport, type RouteViewport } from '../models/flights/routeViewport';
 import { applyOffset, type Coordinate } from '../models/geometry';
 import { usePalette } from '../theme/themeContext';
+
+import type { RouteMapProps } from './routeMap';
 
 /** Leaves room for the pins. */
 const VIEWPORT_MARGIN_FACTOR = 1.5;

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { Button, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { DateTimePickerProps } from './dateTimePicker';
 import { createStyleHook, usePalette } from '../theme/themeContext';
 import { radii, spacing } from '../theme/tokens';
+
+import type { DateTimePickerProps } from './dateTimePicker';
 
 export function IosDateTimePicker({ mode, value, maximum, onConfirm, onCancel }: DateTimePickerProps) {
   const styles = useStyles();

@@ -3,9 +3,10 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
-import type { FixListener, LocationPermission, LocationSource } from './location';
 import type { LocationFix } from '../models/recording/fix';
 import { darkPalette } from '../theme/palettes';
+
+import type { FixListener, LocationPermission, LocationSource } from './location';
 
 const TASK_NAME = 'record-flight';
 const WATCH_RETRY_DELAY_MS = 2000;

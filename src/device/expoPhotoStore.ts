@@ -1,7 +1,8 @@
 import { Directory, File, type FileWriteOptions, Paths } from 'expo-file-system';
 
-import type { PhotoStore } from './photoStore';
 import { PHOTO_DIRECTORY } from '../models/bird';
+
+import type { PhotoStore } from './photoStore';
 
 function getPhotoFile(path: string): File {
   return new File(Paths.document, path);

@@ -6,8 +6,9 @@ import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, Linking } from 'react-native';
 
-import type { System } from './system';
 import type { DeviceLocale } from '../models/locale';
+
+import type { System } from './system';
 
 const KEEP_AWAKE_TAG = 'recording';
 

@@ -1,8 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { loadDashboard } from '../services/dashboard';
+
 import { useAppContext } from './useAppContext';
 import { useFormatter } from './useFormatter';
-import { loadDashboard } from '../services/dashboard';
 
 export function useDashboard() {
   const { database } = useAppContext();

@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { showErrorToast } from '../utils/toast';
+
 import { useAppContext } from './useAppContext';
 import { useLeaveGuard } from './useLeaveGuard';
-import { showErrorToast } from '../utils/toast';
 
 interface FormSubmitOptions<Input extends FieldValues, Output, Result> {
   form: UseFormReturn<Input, unknown, Output>;

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useAppContext } from './useAppContext';
 import { listBirds } from '../database/birdRepository';
 import { showErrorToast } from '../utils/toast';
+
+import { useAppContext } from './useAppContext';
 
 export type LogScreenName = 'LogWeight' | 'AddFeed' | 'LogFlight' | 'HealthNote';
 

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
 import type { Settings } from '../models/settings';
 import { updateSettings } from '../stores/settingsStore';
+
+import { useAppContext } from './useAppContext';
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const { database } = useAppContext();

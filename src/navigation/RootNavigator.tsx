@@ -2,9 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, useState } from 'react';
 
-import { ScreenLayout } from './ScreenLayout';
-import { TabNavigator } from './TabNavigator';
-import type { RootStackParamList } from './routes';
 import { BirdDraftHost } from '../components/birds/BirdDraftHost';
 import { RecordingHost } from '../components/flights/RecordingHost';
 import { ReminderHost } from '../components/reminders/ReminderHost';
@@ -25,6 +22,10 @@ import { LogFlightScreen } from '../screens/LogFlightScreen';
 import { LogWeightScreen } from '../screens/LogWeightScreen';
 import { ManualFlightScreen } from '../screens/ManualFlightScreen';
 import { usePalette } from '../theme/themeContext';
+
+import { ScreenLayout } from './ScreenLayout';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './routes';
 
 // These screens import file parsers, which must not be evaluated at launch.
 const ImportWeightsScreen = lazy(async () => ({

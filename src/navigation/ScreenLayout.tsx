@@ -2,13 +2,14 @@ import { type ReactNode, Suspense } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { RootStackParamList } from './routes';
 import { RecordingBar } from '../components/flights/RecordingBar';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { ErrorState } from '../components/ui/ErrorState';
 import { LoadingState } from '../components/ui/LoadingState';
 import { Screen } from '../components/ui/Screen';
 import { createStyleHook } from '../theme/themeContext';
+
+import type { RootStackParamList } from './routes';
 
 interface ScreenLayoutProps {
   routeName: keyof RootStackParamList;

@@ -2,13 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
-import type { TabParamList } from './routes';
 import { AppText } from '../components/ui/AppText';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { applyOpacity } from '../theme/palettes';
 import { createStyleHook, usePalette } from '../theme/themeContext';
 import { BUTTON_HEIGHT } from '../theme/tokens';
+
+import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Dashboard: 'view-dashboard',

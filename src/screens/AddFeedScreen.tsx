@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { AddFeedForm } from '../components/feed/AddFeedForm';
 import { QueryView } from '../components/ui/QueryView';
-import { useFeedTargets } from '../hooks/useFeedTargets';
+import { useFeedTargets } from '../hooks/weights/useFeedTargets';
 import type { ScreenProps } from '../navigation/routes';
 import type { FeedTarget } from '../services/feedTargets';
 import { showToast } from '../utils/toast';

@@ -4,7 +4,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { ListRow } from '../components/ui/ListRow';
 import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
-import { useAllBirds } from '../hooks/useBirds';
+import { useAllBirds } from '../hooks/birds/useBirds';
 import { useFormatter } from '../hooks/useFormatter';
 import type { Bird } from '../models/bird';
 import type { ScreenProps } from '../navigation/routes';

@@ -12,7 +12,7 @@ import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
 import { createOptions, SegmentedControl } from '../components/ui/SegmentedControl';
 import { BirdWeightTab } from '../components/weightHistory/BirdWeightTab';
-import { useBird } from '../hooks/useBirds';
+import { useBird } from '../hooks/birds/useBirds';
 import type { ScreenProps } from '../navigation/routes';
 
 const TAB_NAMES = ['Weight', 'Flights', 'Medical card'] as const;

@@ -5,8 +5,8 @@ import { SaveErrorBanner } from '../components/form/SaveErrorBanner';
 import { Button } from '../components/ui/Button';
 import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
-import { useBirdForm } from '../hooks/useBirdForm';
-import { useBird } from '../hooks/useBirds';
+import { useBirdForm } from '../hooks/birds/useBirdForm';
+import { useBird } from '../hooks/birds/useBirds';
 import type { Bird } from '../models/bird';
 import type { ScreenProps } from '../navigation/routes';
 

@@ -1,7 +1,7 @@
 import { HealthNoteForm } from '../components/health/HealthNoteForm';
 import { QueryView } from '../components/ui/QueryView';
-import { useSelectableBirds } from '../hooks/useBirds';
-import { useHealthNote } from '../hooks/useHealthNotes';
+import { useSelectableBirds } from '../hooks/birds/useBirds';
+import { useHealthNote } from '../hooks/health/useHealthNotes';
 import type { ScreenProps } from '../navigation/routes';
 
 const TITLE = 'Edit Health Note';

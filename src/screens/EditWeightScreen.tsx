@@ -1,7 +1,7 @@
 import { WeightLogEditor } from '../components/logWeight/WeightLogEditor';
 import { QueryView } from '../components/ui/QueryView';
-import { useSelectableBirds } from '../hooks/useBirds';
-import { useWeightLog } from '../hooks/useWeightLog';
+import { useSelectableBirds } from '../hooks/birds/useBirds';
+import { useWeightLog } from '../hooks/weights/useWeightLog';
 import type { WeightLog } from '../models/weightLog';
 import type { ScreenProps } from '../navigation/routes';
 

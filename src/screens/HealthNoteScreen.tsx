@@ -2,8 +2,8 @@ import { NoBirdsState } from '../components/birds/NoBirdsState';
 import { HealthNoteForm } from '../components/health/HealthNoteForm';
 import { QueryView } from '../components/ui/QueryView';
 import { Screen } from '../components/ui/Screen';
-import { useCurrentBirds } from '../hooks/useBirds';
-import { useLatestFeatherConditions } from '../hooks/useHealthNotes';
+import { useCurrentBirds } from '../hooks/birds/useBirds';
+import { useLatestFeatherConditions } from '../hooks/health/useHealthNotes';
 import type { Bird } from '../models/bird';
 import type { ScreenProps } from '../navigation/routes';
 

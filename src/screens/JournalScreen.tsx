@@ -8,9 +8,9 @@ import { ErrorState } from '../components/ui/ErrorState';
 import { LoadingState } from '../components/ui/LoadingState';
 import { TabHeader } from '../components/ui/TabHeader';
 import { TabScrollView } from '../components/ui/TabScrollView';
+import { useAllBirds } from '../hooks/birds/useBirds';
 import { useEntryCounts, useJournalEntries } from '../hooks/journal/useJournalEntries';
 import { useJournalView } from '../hooks/journal/useJournalView';
-import { useAllBirds } from '../hooks/useBirds';
 import { spacing } from '../theme/tokens';
 
 export function JournalScreen() {

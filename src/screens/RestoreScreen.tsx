@@ -8,7 +8,7 @@ import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
-import { useRestore } from '../hooks/useRestore';
+import { useRestore } from '../hooks/backup/useRestore';
 import { getUserMessage } from '../models/errors';
 import type { ScreenProps } from '../navigation/routes';
 import { hasChanges } from '../services/backup/restoreSummary';

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import type { AppContext } from './dependencies';
 import { deleteLocalState, getLocalState, saveLocalState } from '../database/localStateRepository';
 import type { PhotoPickResult, PhotoSource } from '../device/photoPicker';
 import { birdFormInputSchema } from '../models/birdForm';
+
+import type { AppContext } from './dependencies';
 
 type PhotoContext = Pick<AppContext, 'database' | 'photoPicker'>;
 

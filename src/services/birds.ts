@@ -1,7 +1,8 @@
-import type { AppContext } from './dependencies';
 import { deleteBird, getBird, saveBird } from '../database/birdRepository';
 import { type Bird, createPhotoPath } from '../models/bird';
 import type { BirdFormValues } from '../models/birdForm';
+
+import type { AppContext } from './dependencies';
 
 type BirdContext = Pick<AppContext, 'database' | 'photoStore' | 'system'>;
 

@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 
-import type { Dependencies } from './dependencies';
 import { createDatabaseGetter } from '../database/openDatabase';
 import { AndroidDateTimePicker } from '../device/AndroidDateTimePicker';
 import { getTileRouteMap } from '../device/GoogleRouteMap';
@@ -16,6 +15,8 @@ import { openExpoSqlDriver } from '../device/expoSqlDriver';
 import { expoSystem } from '../device/expoSystem';
 import { nativeDialogs } from '../device/nativeDialogs';
 import { netInfoConnectivity } from '../device/netInfoConnectivity';
+
+import type { Dependencies } from './dependencies';
 
 /** The real adapters, for a phone. */
 export const deviceDependencies: Dependencies = {

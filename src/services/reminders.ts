@@ -1,6 +1,7 @@
-import type { AppContext } from './dependencies';
 import { getReminderIdentifier, parseTimeOfDay, REMINDER_KINDS, type ReminderKind } from '../models/reminder';
 import type { Settings } from '../models/settings';
+
+import type { AppContext } from './dependencies';
 
 const NOTIFICATION_TEXTS: Record<ReminderKind, { title: string; body: string }> = {
   weight: { title: 'Time to weigh', body: 'Tap to log today’s weight.' },

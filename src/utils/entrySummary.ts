@@ -1,10 +1,11 @@
-import { formatDuration } from './duration';
-import type { Formatter } from './formatter';
-import { joinDetails } from './text';
 import type { Flight } from '../models/flight';
 import type { HealthNote } from '../models/healthNote';
 import type { Entry } from '../models/journal/entry';
 import type { WeightLog } from '../models/weightLog';
+
+import { formatDuration } from './duration';
+import type { Formatter } from './formatter';
+import { joinDetails } from './text';
 
 interface EntrySummary {
   title: string;

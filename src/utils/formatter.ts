@@ -1,6 +1,7 @@
+import type { DeviceLocale } from '../models/locale';
+
 import { createDateFormatter } from './dateFormatter';
 import { createQuantityFormatter, type UnitSettings } from './quantityFormatter';
-import type { DeviceLocale } from '../models/locale';
 
 export function createFormatter(locale: DeviceLocale, settings: UnitSettings, today: number) {
   return {

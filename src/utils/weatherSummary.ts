@@ -1,5 +1,3 @@
-import type { Formatter } from './formatter';
-import { joinDetails } from './text';
 import type { FlightWeather } from '../models/flight';
 import {
   convertToDisplayUnit,
@@ -7,6 +5,9 @@ import {
   SPEED_UNITS,
   TEMPERATURE_UNITS,
 } from '../models/flights/flightUnits';
+
+import type { Formatter } from './formatter';
+import { joinDetails } from './text';
 
 /** Returns up to two lines: "Cloudy, 6 °C" and "Wind SW 18 km/h · Humidity 71%". */
 export function formatWeather(weather: FlightWeather, { distanceUnit, formatDecimal }: Formatter): string[] {

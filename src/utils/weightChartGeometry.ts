@@ -2,11 +2,12 @@ import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import type { Formatter } from './formatter';
 import { type BandStatus, getBand, getBandDeviation } from '../models/band';
 import type { WeightTargets } from '../models/bird';
 import { GRAMS_PER_UNIT } from '../models/units';
 import { getWeightExtent, type WeightPoint } from '../models/weightHistory';
+
+import type { Formatter } from './formatter';
 
 type AxisFormatter = Pick<Formatter, 'scalarWeightUnit' | 'formatWeightTick' | 'formatDay' | 'formatTime'>;
 

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import { BackupSheet } from './BackupSheet';
-import { useBackupPrompt } from '../../hooks/useBackup';
+import { useBackupPrompt } from '../../hooks/backup/useBackup';
 import { BACKUP_PROMPT_DAYS } from '../../services/backup/backupStatus';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+
+import { BackupSheet } from './BackupSheet';
 
 export function BackupPrompt() {
   const { isDue, dismiss } = useBackupPrompt();

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { BackupSheet } from './BackupSheet';
-import { JsonExportSheet } from './JsonExportSheet';
-import { useLastBackupText } from '../../hooks/useBackup';
+import { useLastBackupText } from '../../hooks/backup/useBackup';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+
+import { BackupSheet } from './BackupSheet';
+import { JsonExportSheet } from './JsonExportSheet';
 
 export function BackupSection() {
   const navigation = useNavigation();

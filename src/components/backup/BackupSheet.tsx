@@ -1,11 +1,12 @@
-import { SnapshotSheet } from './SnapshotSheet';
-import { useBackupFlow } from '../../hooks/useBackup';
+import { useBackupFlow } from '../../hooks/backup/useBackup';
 import { showToast } from '../../utils/toast';
 import { SaveErrorBanner } from '../form/SaveErrorBanner';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+
+import { SnapshotSheet } from './SnapshotSheet';
 
 /** The share sheet cannot tell a save from a cancel, so this asks once it has closed. */
 export function BackupSheet({ onClose }: { onClose: () => void }) {

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
-import { BackupSheet } from './BackupSheet';
 import { countRows } from '../../database/backupQueries';
+import { useLastBackupText } from '../../hooks/backup/useBackup';
+import { useDeleteAllData } from '../../hooks/backup/useDeleteAllData';
 import { useAppContext } from '../../hooks/useAppContext';
-import { useLastBackupText } from '../../hooks/useBackup';
-import { useDeleteAllData } from '../../hooks/useDeleteAllData';
 import { useFormatter } from '../../hooks/useFormatter';
 import { sumEntryCounts } from '../../services/backup/restoreSummary';
 import { showErrorToast } from '../../utils/toast';
 import { ListRow } from '../ui/ListRow';
+
+import { BackupSheet } from './BackupSheet';
 
 const BACKUP_ACTION = { label: 'Back up first', value: 'backup' };
 const DELETE_ACTION = { label: 'Delete everything', value: 'delete', isDestructive: true };

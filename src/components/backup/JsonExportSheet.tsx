@@ -1,5 +1,6 @@
+import { useShareJsonExport } from '../../hooks/backup/useBackup';
+
 import { SnapshotSheet } from './SnapshotSheet';
-import { useShareJsonExport } from '../../hooks/useBackup';
 
 export function JsonExportSheet({ onClose }: { onClose: () => void }) {
   const jsonExport = useShareJsonExport();

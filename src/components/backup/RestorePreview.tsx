@@ -1,9 +1,10 @@
-import { BirdChangesCard } from './BirdChangesCard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { hasChanges, type RestoreSummary } from '../../services/backup/restoreSummary';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
+
+import { BirdChangesCard } from './BirdChangesCard';
 
 export function RestorePreview({ fileName, summary }: { fileName: string; summary: RestoreSummary }) {
   const { formatDayAndTime, formatCount } = useFormatter();

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RecordTotals } from './RecordTotals';
 import type { EntryTableName } from '../../database/backupQueries';
 import { hasChanges, type RestoreSummary } from '../../services/backup/restoreSummary';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+
+import { RecordTotals } from './RecordTotals';
 
 export function RestoreResult({ summary }: { summary: RestoreSummary }) {
   const changedBirds = summary.birds.filter(hasChanges);

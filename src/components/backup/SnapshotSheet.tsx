@@ -1,10 +1,11 @@
-import { JobButton } from './JobButton';
-import { RecordTotals } from './RecordTotals';
-import { useRowCounts } from '../../hooks/useBackup';
+import { useRowCounts } from '../../hooks/backup/useBackup';
 import { SaveErrorBanner } from '../form/SaveErrorBanner';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Sheet } from '../ui/Sheet';
+
+import { JobButton } from './JobButton';
+import { RecordTotals } from './RecordTotals';
 
 interface SnapshotSheetProps {
   title: string;

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useSetBirdArchive } from '../../hooks/useSetBirdArchive';
+import { useSetBirdArchive } from '../../hooks/birds/useSetBirdArchive';
 import { ARCHIVE_REASONS, archiveFormSchema, type Bird } from '../../models/bird';
 import { ChoiceField } from '../form/ChoiceField';
 import { PastTimeField } from '../form/PastTimeField';

@@ -1,5 +1,5 @@
+import { useSetBirdArchive } from '../../hooks/birds/useSetBirdArchive';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSetBirdArchive } from '../../hooks/useSetBirdArchive';
 import type { Bird } from '../../models/bird';
 import { SaveErrorBanner } from '../form/SaveErrorBanner';
 import { Banner } from '../ui/Banner';

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 
 import { SPECIES_SUGGESTIONS } from '../../data/species';
-import type { BirdFormState } from '../../hooks/useBirdForm';
+import type { BirdFormState } from '../../hooks/birds/useBirdForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { BIRD_STATUSES, SEXES, TRAINING_STAGES } from '../../models/bird';
 import { ChoiceField } from '../form/ChoiceField';

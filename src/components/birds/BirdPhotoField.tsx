@@ -1,15 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { BirdAvatar } from './BirdAvatar';
+import type { BirdFormState } from '../../hooks/birds/useBirdForm';
 import { useAppContext } from '../../hooks/useAppContext';
-import type { BirdFormState } from '../../hooks/useBirdForm';
 import { spacing } from '../../theme/tokens';
 import { showErrorToast } from '../../utils/toast';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+
+import { BirdAvatar } from './BirdAvatar';
 
 export function BirdPhotoField({ form, pickPhoto, removePhoto, isPhotoDenied }: BirdFormState) {
   const { system } = useAppContext();

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BirdAvatar } from './BirdAvatar';
 import type { Bird } from '../../models/bird';
 import { spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
+
+import { BirdAvatar } from './BirdAvatar';
 
 export function BirdProfile({ bird }: { bird: Bird }) {
   return (

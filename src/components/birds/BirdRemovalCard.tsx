@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ArchiveSheet } from './ArchiveSheet';
-import { useDeleteBird } from '../../hooks/useDeleteBird';
+import { useDeleteBird } from '../../hooks/birds/useDeleteBird';
 import type { Bird } from '../../models/bird';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+
+import { ArchiveSheet } from './ArchiveSheet';
 
 export function BirdRemovalCard({ bird, onDeleted }: { bird: Bird; onDeleted: () => void }) {
   const navigation = useNavigation();

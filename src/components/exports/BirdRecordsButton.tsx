@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ExportRow } from './ExportRow';
-import { ImportRows } from './ImportRows';
 import { useRecordsExport } from '../../hooks/exports/useRecordsExport';
 import type { Bird } from '../../models/bird';
 import { IconButton } from '../ui/IconButton';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
+
+import { ExportRow } from './ExportRow';
+import { ImportRows } from './ImportRows';
 
 function BirdRecordsSheet({ bird, onClose }: { bird: Bird; onClose: () => void }) {
   const recordsExport = useRecordsExport(onClose);

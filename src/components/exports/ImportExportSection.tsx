@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { EXPORT_ROW_CONTENT, ExportRow } from './ExportRow';
-import { ImportRows } from './ImportRows';
-import { VetReportSheet } from './VetReportSheet';
 import { useRecordsExport } from '../../hooks/exports/useRecordsExport';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+
+import { EXPORT_ROW_CONTENT, ExportRow } from './ExportRow';
+import { ImportRows } from './ImportRows';
+import { VetReportSheet } from './VetReportSheet';
 
 export function ImportExportSection() {
   const recordsExport = useRecordsExport();

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
-import { ExportRow } from './ExportRow';
+import { useAllBirds } from '../../hooks/birds/useBirds';
 import { useRecordsExport } from '../../hooks/exports/useRecordsExport';
-import { useAllBirds } from '../../hooks/useBirds';
 import type { Bird } from '../../models/bird';
 import { joinDetails } from '../../utils/text';
 import { BirdAvatar } from '../birds/BirdAvatar';
@@ -10,6 +9,8 @@ import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Sheet } from '../ui/Sheet';
+
+import { ExportRow } from './ExportRow';
 
 function sortArchivedLast(birds: readonly Bird[]): Bird[] {
   return [...birds].sort((a, b) => Number(a.archivedAt !== null) - Number(b.archivedAt !== null));

@@ -3,13 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { FeedFields } from './FeedFields';
 import { saveWeightLog } from '../../database/weightLogRepository';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useWeighInHistory } from '../../hooks/useWeighInHistory';
-import { useWeightCodecs } from '../../hooks/useWeightCodecs';
+import { useWeighInHistory } from '../../hooks/weights/useWeighInHistory';
+import { useWeightCodecs } from '../../hooks/weights/useWeightCodecs';
 import { createAddFeedFormSchema } from '../../models/feedForm';
 import type { FeedTarget } from '../../services/feedTargets';
 import { showToast } from '../../utils/toast';
@@ -21,6 +20,8 @@ import { ENTRY_ICONS } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { BandBadge } from '../weight/BandBadge';
+
+import { FeedFields } from './FeedFields';
 
 export function AddFeedForm({
   targets,

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { type FeedInput, useFillFeed } from '../../hooks/useFillFeed';
 import { useFormatter } from '../../hooks/useFormatter';
+import { type FeedInput, useFillFeed } from '../../hooks/weights/useFillFeed';
 import type { WeighInHistory } from '../../services/weighInHistory';
 import { FeedPlanOffer } from '../forecast/FeedPlanOffer';
 import { TextField } from '../form/TextField';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { FlightTotals, HeadCounts } from './FlightTotals';
 import { useBirdFlights } from '../../hooks/flights/useFlights';
 import type { Bird } from '../../models/bird';
 import { type FlightPeriod, formatSeason } from '../../models/flights/season';
@@ -12,6 +11,8 @@ import { ChipRow } from '../ui/ChipRow';
 import { EmptyState } from '../ui/EmptyState';
 import { ENTRY_ICONS } from '../ui/Icon';
 import { QueryView } from '../ui/QueryView';
+
+import { FlightTotals, HeadCounts } from './FlightTotals';
 
 export function BirdFlightsTab({ bird }: { bird: Bird }) {
   const [requestedPeriod, setRequestedPeriod] = useState<FlightPeriod | null>(null);

@@ -1,4 +1,3 @@
-import { FlyingWeightRow } from './FlyingWeightRow';
 import { useFlyingWeight } from '../../hooks/flights/useFlights';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
@@ -7,6 +6,8 @@ import { formatWeather } from '../../utils/weatherSummary';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+
+import { FlyingWeightRow } from './FlyingWeightRow';
 
 function QuarryRow({ quarryType, success }: Flight) {
   const outcomeBadge = success ? (

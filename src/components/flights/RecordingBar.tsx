@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ElapsedTime } from './recording/LiveFigures';
 import type { RootStackParamList } from '../../navigation/routes';
 import { useRecordingState } from '../../stores/recordingStore';
 import { createStyleHook } from '../../theme/themeContext';
@@ -8,6 +7,8 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+
+import { ElapsedTime } from './recording/LiveFigures';
 
 /** Leads back to the flight in progress from any other screen. */
 export function RecordingBar({ routeName }: { routeName: keyof RootStackParamList }) {

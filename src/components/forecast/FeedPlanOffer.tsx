@@ -1,5 +1,4 @@
-import { describePlan, LIMIT_TEXTS } from './forecastText';
-import { useForecastRecords } from '../../hooks/useForecast';
+import { useForecastRecords } from '../../hooks/forecast/useForecast';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { getBand } from '../../models/band';
@@ -10,6 +9,8 @@ import { preventUnitBreaks } from '../../utils/nonBreakingUnits';
 import { Banner } from '../ui/Banner';
 import { Chip } from '../ui/Chip';
 import { ENTRY_ICONS } from '../ui/Icon';
+
+import { describePlan, LIMIT_TEXTS } from './forecastText';
 
 interface FeedPlanOfferProps {
   bird: Bird;

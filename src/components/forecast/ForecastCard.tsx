@@ -1,16 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { CardHeadline } from './CardHeadline';
-import { ForecastWorkingSheet } from './ForecastWorkingSheet';
-import { PredictionRows } from './PredictionRows';
-import {
-  BLOCKER_HEADLINES,
-  describeMissingHistory,
-  describePlan,
-  getLossRatePart,
-  LIMIT_TEXTS,
-} from './forecastText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { getBand } from '../../models/band';
@@ -23,6 +13,17 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { ENTRY_ICONS } from '../ui/Icon';
 import { type Stat, StatRow } from '../ui/StatRow';
+
+import { CardHeadline } from './CardHeadline';
+import { ForecastWorkingSheet } from './ForecastWorkingSheet';
+import { PredictionRows } from './PredictionRows';
+import {
+  BLOCKER_HEADLINES,
+  describeMissingHistory,
+  describePlan,
+  getLossRatePart,
+  LIMIT_TEXTS,
+} from './forecastText';
 
 const CARD_LABEL = 'Forecast and feed plan';
 

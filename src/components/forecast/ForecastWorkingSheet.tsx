@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { formatTimePhrase, getLossRatePart, LIMIT_TEXTS } from './forecastText';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { FeedPlan } from '../../models/forecast/feedPlan';
 import type { Forecast, Prediction } from '../../models/forecast/forecast';
@@ -13,6 +12,8 @@ import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
+
+import { formatTimePhrase, getLossRatePart, LIMIT_TEXTS } from './forecastText';
 
 function WorkingRow({ label, value, isResult }: { label: string; value: string; isResult?: boolean }) {
   const styles = useStyles();

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { describeBandPeriod } from './forecastText';
-import { useSaveChosenTime } from '../../hooks/useForecast';
+import { useSaveChosenTime } from '../../hooks/forecast/useForecast';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
 import type { IdentifiedWeighIn, Prediction } from '../../models/forecast/forecast';
@@ -13,6 +12,8 @@ import { DateTimeRow } from '../form/DateTimeRow';
 import { ENTRY_ICONS } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { BandBadge } from '../weight/BandBadge';
+
+import { describeBandPeriod } from './forecastText';
 
 interface PredictionRowsProps {
   bird: Bird;

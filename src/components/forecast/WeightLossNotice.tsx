@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatDayPhrase } from './forecastText';
+import { useWeightLossNotice } from '../../hooks/forecast/useWeightLossNotice';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useWeightLossNotice } from '../../hooks/useWeightLossNotice';
 import type { Bird } from '../../models/bird';
 import { getUserMessage } from '../../models/errors';
 import { spacing } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';
+
+import { formatDayPhrase } from './forecastText';
 
 export function WeightLossNotice({ bird }: { bird: Bird }) {
   const formatter = useFormatter();

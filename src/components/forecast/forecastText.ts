@@ -1,7 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { Headline } from './CardHeadline';
 import {
   type FeedPlan,
   MAX_DAILY_DROP_PERCENT,
@@ -21,6 +20,8 @@ import { GRAMS_PER_UNIT } from '../../models/units';
 import { RECENT_WEIGH_IN_MS } from '../../models/weightLog';
 import type { Formatter } from '../../utils/formatter';
 import type { QuantityPart } from '../../utils/quantityFormatter';
+
+import type { Headline } from './CardHeadline';
 
 export const LIMIT_TEXTS: Record<PlanLimit, string> = {
   unwell: 'No reduction is planned while the latest health note shows low wellness.',

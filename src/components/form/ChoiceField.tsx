@@ -1,10 +1,11 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { Field } from './Field';
-import type { FormControlProps } from './formControl';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { type Option, SegmentedControl } from '../ui/SegmentedControl';
+
+import { Field } from './Field';
+import type { FormControlProps } from './formControl';
 
 interface ChoiceFieldProps<Input extends FieldValues, Output, Value> extends FormControlProps<
   Input,

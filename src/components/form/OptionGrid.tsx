@@ -1,11 +1,12 @@
 import { View, type ViewStyle } from 'react-native';
 
-import { Field } from './Field';
 import { createStyleHook } from '../../theme/themeContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import type { Option } from '../ui/SegmentedControl';
 import { Touchable } from '../ui/Touchable';
+
+import { Field } from './Field';
 
 export interface OptionGridProps<Value> {
   label: string;

@@ -1,13 +1,14 @@
 import { type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Field } from './Field';
-import { TextBox, type TextBoxProps } from './TextBox';
-import type { FormControlProps } from './formControl';
 import { spacing } from '../../theme/tokens';
 import { findSuggestions } from '../../utils/text';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+
+import { Field } from './Field';
+import { TextBox, type TextBoxProps } from './TextBox';
+import type { FormControlProps } from './formControl';
 
 type TextFieldProps<Input extends FieldValues, Output> = FormControlProps<Input, Output, string> &
   Omit<TextBoxProps, 'ref'> & {

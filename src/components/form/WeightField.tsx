@@ -1,11 +1,12 @@
 import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
-import { Field } from './Field';
-import { TextBox } from './TextBox';
-import type { FormControlProps } from './formControl';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinPoundsText, splitPoundsText } from '../../models/quantityCodec';
 import { ButtonRow } from '../ui/ButtonRow';
+
+import { Field } from './Field';
+import { TextBox } from './TextBox';
+import type { FormControlProps } from './formControl';
 
 interface WeightFieldProps<Input extends FieldValues, Output> extends FormControlProps<
   Input,

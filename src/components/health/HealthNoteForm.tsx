@@ -1,4 +1,4 @@
-import { type HealthNoteFormOptions, useHealthNoteForm } from '../../hooks/useHealthNoteForm';
+import { type HealthNoteFormOptions, useHealthNoteForm } from '../../hooks/health/useHealthNoteForm';
 import type { Bird } from '../../models/bird';
 import { MOLT_STAGES, PLUMAGES, WELLNESS_LABELS } from '../../models/healthNote';
 import { BirdPicker } from '../birds/BirdPicker';

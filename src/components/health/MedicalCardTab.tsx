@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WellnessBadge } from './WellnessBadge';
+import { useMedicalCard } from '../../hooks/health/useHealthNotes';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useMedicalCard } from '../../hooks/useHealthNotes';
 import type { Bird } from '../../models/bird';
 import { type HealthNote, MOLT_DESCRIPTIONS } from '../../models/healthNote';
 import { spacing } from '../../theme/tokens';
@@ -17,6 +16,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { ENTRY_ICONS } from '../ui/Icon';
 import { QueryView } from '../ui/QueryView';
 import { Touchable } from '../ui/Touchable';
+
+import { WellnessBadge } from './WellnessBadge';
 
 const PAGE_SIZE = 10;
 

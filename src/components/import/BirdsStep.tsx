@@ -1,9 +1,7 @@
 import { useState } from 'react';
 
-import { BirdChoiceSheet } from './BirdChoiceSheet';
-import { SCREEN_TITLE, StepHeading, type StepProps, StepScreen } from './StepScreen';
+import { useAllBirds } from '../../hooks/birds/useBirds';
 import { resolveBirdChoices } from '../../hooks/import/resolveBirdChoices';
-import { useAllBirds } from '../../hooks/useBirds';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
 import type { NameGroup } from '../../services/import/groupRowsByName';
@@ -12,6 +10,9 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { QueryView } from '../ui/QueryView';
+
+import { BirdChoiceSheet } from './BirdChoiceSheet';
+import { SCREEN_TITLE, StepHeading, type StepProps, StepScreen } from './StepScreen';
 
 type BirdsStepProps = StepProps<'birds'> & { birdId: string | undefined };
 

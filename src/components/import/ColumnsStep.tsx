@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import {
   assignRole,
@@ -23,6 +22,8 @@ import { ChipRow } from '../ui/ChipRow';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { Touchable } from '../ui/Touchable';
+
+import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 
 const ROLES = Object.keys(ROLE_LABELS) as ColumnRole[];
 const SHOWN_SAMPLE_COUNT = 3;

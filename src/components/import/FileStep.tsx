@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../services/import/limits';
 import { createStyleHook } from '../../theme/themeContext';
@@ -9,6 +8,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+
+import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 
 const EXAMPLE_ROWS = [
   ['Date', 'Bird', 'Weight'],

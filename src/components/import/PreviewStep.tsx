@@ -1,7 +1,5 @@
 import { useMemo, useState } from 'react';
 
-import { ErrorPreview, PagedList, SkippedPreview, WeightPreview } from './PreviewRows';
-import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 import type { ImportStep } from '../../hooks/import/importSteps';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Formatter } from '../../utils/formatter';
@@ -10,6 +8,9 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
+
+import { ErrorPreview, PagedList, SkippedPreview, WeightPreview } from './PreviewRows';
+import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 
 /** Returns the lists that are not empty. */
 function listCategories({ plan, contents }: ImportStep<'preview'>) {

@@ -1,4 +1,3 @@
-import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { AmountUnit } from '../../models/import/parseAmount';
 import { type DateOrder, parseDate } from '../../models/import/parseDate';
@@ -8,6 +7,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { type Option, SegmentedControl } from '../ui/SegmentedControl';
+
+import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 
 const FEED_UNITS: Option<AmountUnit>[] = [
   { value: 'g', label: 'Grams' },

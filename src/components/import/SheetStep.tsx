@@ -1,10 +1,11 @@
-import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import { findMissingRole } from '../../models/import/columns';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../ui/Card';
 import { ENTRY_ICONS } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+
+import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 
 export function SheetStep({ step: { workbook }, flow, actions }: StepProps<'sheet'>) {
   const { formatCount } = useFormatter();

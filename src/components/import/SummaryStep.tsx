@@ -1,4 +1,3 @@
-import { type StepProps, StepScreen } from './StepScreen';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
 import type { AssignedRow } from '../../services/import/importWeights';
@@ -10,6 +9,8 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { StatRow } from '../ui/StatRow';
+
+import { type StepProps, StepScreen } from './StepScreen';
 
 function countRowsByBird(rows: readonly AssignedRow[]): [Bird, number][] {
   const counts = new Map<Bird, number>();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDeleteEntry } from '../../hooks/useDeleteEntry';
+import { useDeleteEntry } from '../../hooks/journal/useDeleteEntry';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
 import { type Entry, getEntryTime } from '../../models/journal/entry';

@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { EntryRow } from './EntryRow';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
 import { type Entry, getEntryTime } from '../../models/journal/entry';
 import { createStyleHook } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+
+import { EntryRow } from './EntryRow';
 
 interface JournalItemProps {
   entry: Entry;

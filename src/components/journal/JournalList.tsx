@@ -4,10 +4,6 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EntryCountTiles } from './EntryCountTiles';
-import { JournalEmptyState } from './JournalEmptyState';
-import { JournalItem } from './JournalItem';
-import { KindChips } from './KindChips';
 import type { EntryCounts } from '../../database/journal/summaryQueries';
 import type { JournalEntriesQuery } from '../../hooks/journal/useJournalEntries';
 import type { JournalView } from '../../hooks/journal/useJournalView';
@@ -17,6 +13,11 @@ import { type Entry, getEntryTime } from '../../models/journal/entry';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { LoadingState } from '../ui/LoadingState';
+
+import { EntryCountTiles } from './EntryCountTiles';
+import { JournalEmptyState } from './JournalEmptyState';
+import { JournalItem } from './JournalItem';
+import { KindChips } from './KindChips';
 
 const PLACEHOLDER_TIMEOUT_MS = 300;
 

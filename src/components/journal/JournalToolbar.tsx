@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 
-import { CalendarSheet } from './calendar/CalendarSheet';
 import type { JournalView } from '../../hooks/journal/useJournalView';
 import { MAX_SEARCH_LENGTH } from '../../models/journal/search';
 import { createStyleHook, usePalette } from '../../theme/themeContext';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, textVariants } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+
+import { CalendarSheet } from './calendar/CalendarSheet';
 
 /** The search box and the button that opens the calendar. */
 export function JournalToolbar({ view }: { view: JournalView }) {

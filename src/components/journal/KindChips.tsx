@@ -1,10 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-import { ENTRY_KIND_LABELS } from './entryKindLabels';
 import { ENTRY_KINDS, type EntryKind } from '../../models/journal/entry';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { ENTRY_ICONS } from '../ui/Icon';
+
+import { ENTRY_KIND_LABELS } from './entryKindLabels';
 
 interface KindChipsProps {
   /** Null selects every kind. */

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { useFillFeed } from '../../hooks/useFillFeed';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useTypedWeight, type WeightLogFormState } from '../../hooks/useWeightLogForm';
+import { useFillFeed } from '../../hooks/weights/useFillFeed';
+import { useTypedWeight, type WeightLogFormState } from '../../hooks/weights/useWeightLogForm';
 import type { Bird } from '../../models/bird';
 import type { WeighInHistory } from '../../services/weighInHistory';
 import { spacing } from '../../theme/tokens';

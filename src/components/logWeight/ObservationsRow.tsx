@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import type { WeightLogForm } from '../../hooks/useWeightLogForm';
+import type { WeightLogForm } from '../../hooks/weights/useWeightLogForm';
 import { CASTINGS, getResponseLabel, MUTES, RESPONSE_LABELS } from '../../models/weightLog';
 import { joinDetails } from '../../utils/text';
 import { ChoiceField } from '../form/ChoiceField';

@@ -1,11 +1,12 @@
 import { useRef } from 'react';
 
-import { Keypad } from './Keypad';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useWeightCodecs } from '../../hooks/useWeightCodecs';
-import type { WeightLogForm } from '../../hooks/useWeightLogForm';
+import { useWeightCodecs } from '../../hooks/weights/useWeightCodecs';
+import type { WeightLogForm } from '../../hooks/weights/useWeightLogForm';
 import { applyKeypadKey, type KeypadKey } from '../../models/keypad';
+
+import { Keypad } from './Keypad';
 
 interface WeightKeypadProps {
   form: WeightLogForm;

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { FormProvider, useWatch } from 'react-hook-form';
 
-import { FeedRow } from './FeedRow';
-import { ObservationsRow } from './ObservationsRow';
-import { WeightKeypad } from './WeightKeypad';
-import { WeightReadout } from './WeightReadout';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useWeighInHistory } from '../../hooks/useWeighInHistory';
-import { useWeightLogForm } from '../../hooks/useWeightLogForm';
+import { useWeighInHistory } from '../../hooks/weights/useWeighInHistory';
+import { useWeightLogForm } from '../../hooks/weights/useWeightLogForm';
 import { getBand, getBandDeviation } from '../../models/band';
 import type { Bird } from '../../models/bird';
 import type { WeightLog } from '../../models/weightLog';
@@ -18,6 +14,11 @@ import { PastTimeField } from '../form/PastTimeField';
 import { SaveErrorBanner } from '../form/SaveErrorBanner';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
+
+import { FeedRow } from './FeedRow';
+import { ObservationsRow } from './ObservationsRow';
+import { WeightKeypad } from './WeightKeypad';
+import { WeightReadout } from './WeightReadout';
 
 interface WeightLogEditorProps {
   birds: readonly Bird[];

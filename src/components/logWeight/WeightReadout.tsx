@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { useTypedWeight, type WeightLogFormState } from '../../hooks/useWeightLogForm';
+import { useTypedWeight, type WeightLogFormState } from '../../hooks/weights/useWeightLogForm';
 import { getBand } from '../../models/band';
 import type { Bird } from '../../models/bird';
 import { splitPoundsText } from '../../models/quantityCodec';

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ReminderTimeButton } from './ReminderTimeButton';
 import { useReminderSwitches } from '../../hooks/reminders/useReminderSwitches';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
@@ -14,6 +13,8 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
+
+import { ReminderTimeButton } from './ReminderTimeButton';
 
 const TITLES: Record<ReminderKind, string> = {
   weight: 'Weight check',

@@ -1,4 +1,3 @@
-import { SegmentedRow } from './SegmentedRow';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { Card } from '../ui/Card';
@@ -6,6 +5,8 @@ import { ENTRY_ICONS } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { createOptions } from '../ui/SegmentedControl';
 import { SwitchRow } from '../ui/SwitchRow';
+
+import { SegmentedRow } from './SegmentedRow';
 
 const WEIGHT_UNIT_OPTIONS = [...createOptions(['g', 'oz']), { value: 'lboz', label: 'lb + oz' } as const];
 const DISTANCE_UNIT_OPTIONS = createOptions(['km', 'mi']);

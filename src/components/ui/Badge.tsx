@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { applyOpacity, type ColorName, TINT_OPACITY } from '../../theme/palettes';
 import { usePalette } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 export function Badge({ icon, label, color }: { icon: IconName; label: string; color: ColorName }) {
   const backgroundColor = applyOpacity(usePalette()[color], TINT_OPACITY);

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { IconButton } from './IconButton';
 import { applyOpacity, TINT_OPACITY } from '../../theme/palettes';
 import { usePalette } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 
 const TONES = {
   notice: { icon: 'information-outline', color: 'accentText', tint: 'accent' },

@@ -1,12 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { applyOpacity, type ColorName } from '../../theme/palettes';
 import { createStyleHook, usePalette } from '../../theme/themeContext';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'destructive';
 

@@ -1,8 +1,9 @@
 import { View, type ViewProps } from 'react-native';
 
-import { AppText } from './AppText';
 import { createStyleHook } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
 
 interface CardProps extends ViewProps {
   /** The uppercase accent label. */

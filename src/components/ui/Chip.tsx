@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
+import { createStyleHook } from '../../theme/themeContext';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { createStyleHook } from '../../theme/themeContext';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
 
 interface ChipProps {
   label: string;

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Mark } from './Mark';
 import { applyOpacity } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Mark } from './Mark';
 
 interface EmptyStateProps {
   /** Defaults to the brand mark, which is drawn larger. */

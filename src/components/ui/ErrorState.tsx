@@ -1,6 +1,7 @@
+import { getUserMessage } from '../../models/errors';
+
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { getUserMessage } from '../../models/errors';
 
 interface ErrorStateProps {
   title?: string;

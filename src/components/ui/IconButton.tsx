@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '../../theme/palettes';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { applyOpacity, TINT_OPACITY } from '../../theme/palettes';
 import { usePalette } from '../../theme/themeContext';
 import { radii } from '../../theme/tokens';
+
+import { Icon, type IconName } from './Icon';
 
 export function IconTile({ name, isDestructive }: { name: IconName; isDestructive?: boolean }) {
   const palette = usePalette();

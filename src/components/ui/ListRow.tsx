@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BUTTON_HEIGHT, spacing } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
-import { BUTTON_HEIGHT, spacing } from '../../theme/tokens';
 
 export interface ListRowProps {
   title: string;

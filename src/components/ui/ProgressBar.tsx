@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { createStyleHook } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
 
 /** `fraction` is from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {

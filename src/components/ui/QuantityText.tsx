@@ -1,8 +1,9 @@
 import { Fragment } from 'react';
 
-import { AppText, type AppTextProps } from './AppText';
 import type { TextVariant } from '../../theme/tokens';
 import type { QuantityPart } from '../../utils/quantityFormatter';
+
+import { AppText, type AppTextProps } from './AppText';
 
 interface QuantityTextProps extends AppTextProps {
   parts: readonly QuantityPart[];

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createStyleHook } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Pinned at the bottom, above the keyboard and the inset. */

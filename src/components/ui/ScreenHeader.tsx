@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BUTTON_HEIGHT, spacing } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { BUTTON_HEIGHT, spacing } from '../../theme/tokens';
 
 export interface ScreenHeaderProps {
   title: string;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
 
 /** A group of content under an uppercase heading. */
 export function Section({ title, children }: { title: string; children: ReactNode }) {

@@ -1,9 +1,10 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 import { createStyleHook } from '../../theme/themeContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 export interface Option<Value> {
   value: Value;

@@ -3,10 +3,11 @@ import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { createStyleHook } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 interface SheetProps {
   title: string;

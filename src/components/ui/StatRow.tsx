@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { QuantityText } from './QuantityText';
-import { spacing } from '../../theme/tokens';
 
 export interface Stat {
   label: string;

@@ -1,8 +1,9 @@
 import { Switch, View } from 'react-native';
 
+import { usePalette } from '../../theme/themeContext';
+
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
-import { usePalette } from '../../theme/themeContext';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
   value: boolean;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+
+import { AppText } from './AppText';
 
 interface TabHeaderProps {
   overline?: string;

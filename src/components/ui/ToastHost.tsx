@@ -2,13 +2,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/themeContext';
 import { BUTTON_HEIGHT, radii, spacing } from '../../theme/tokens';
 import type { ToastTone } from '../../utils/toast';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 const TONES: Record<ToastTone, { icon: IconName; color: ColorName }> = {
   success: { icon: 'check-circle', color: 'success' },

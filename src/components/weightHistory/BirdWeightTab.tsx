@@ -1,10 +1,7 @@
 import { useState } from 'react';
 
-import { FlyingWeightCard } from './FlyingWeightCard';
-import { TargetLabel } from './TargetLabel';
-import { WeightChartCard } from './WeightChartCard';
-import { useForecastRecords } from '../../hooks/useForecast';
-import { useFlyingWeight, useWeightHistory } from '../../hooks/useWeightHistory';
+import { useForecastRecords } from '../../hooks/forecast/useForecast';
+import { useFlyingWeight, useWeightHistory } from '../../hooks/weights/useWeightHistory';
 import type { Bird } from '../../models/bird';
 import type { ChartRange, WeightHistory } from '../../models/weightHistory';
 import { ForecastCard } from '../forecast/ForecastCard';
@@ -12,6 +9,10 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ENTRY_ICONS } from '../ui/Icon';
 import { QueryView } from '../ui/QueryView';
+
+import { FlyingWeightCard } from './FlyingWeightCard';
+import { TargetLabel } from './TargetLabel';
+import { WeightChartCard } from './WeightChartCard';
 
 function NoWeightsCard({ bird }: { bird: Bird }) {
   const message =

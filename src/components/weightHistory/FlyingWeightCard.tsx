@@ -1,4 +1,3 @@
-import { FlyingWeightPlot } from './FlyingWeightPlot';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getBand } from '../../models/band';
 import type { WeightTargets } from '../../models/bird';
@@ -6,6 +5,8 @@ import type { FlyingWeight } from '../../models/flyingWeight';
 import type { Formatter } from '../../utils/formatter';
 import { CardHeadline } from '../forecast/CardHeadline';
 import { Card } from '../ui/Card';
+
+import { FlyingWeightPlot } from './FlyingWeightPlot';
 
 function describeFlyingWeight(
   { bins, keenestBin, mostSuccessfulBin: successBin }: FlyingWeight,

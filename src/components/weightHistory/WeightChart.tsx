@@ -1,13 +1,14 @@
 import { useMemo, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { WeightChartDrawing } from './WeightChartDrawing';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WeightTargets } from '../../models/bird';
 import type { WeightPoint } from '../../models/weightHistory';
 import { COMPACT_FONT_SCALE, spacing, textVariants } from '../../theme/tokens';
 import { type AxisLabel, buildWeightChartGeometry, findNearestPoint } from '../../utils/weightChartGeometry';
 import { AppText } from '../ui/AppText';
+
+import { WeightChartDrawing } from './WeightChartDrawing';
 
 const CHART_HEIGHT = 156;
 const LABEL_WIDTH = 120;

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { TargetLabel } from './TargetLabel';
-import { WeightChart } from './WeightChart';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WeightTargets } from '../../models/bird';
 import { type ChartRange, getWeightExtent, type WeightHistory } from '../../models/weightHistory';
@@ -13,6 +11,9 @@ import { Card } from '../ui/Card';
 import { QuantityText } from '../ui/QuantityText';
 import { type Option, SegmentedControl } from '../ui/SegmentedControl';
 import { BandBadge } from '../weight/BandBadge';
+
+import { TargetLabel } from './TargetLabel';
+import { WeightChart } from './WeightChart';
 
 const RANGE_OPTIONS: Option<ChartRange>[] = [
   { value: 'last30', label: 'Last 30' },

@@ -1,3 +1,9 @@
+import type { SqlValue } from '../../device/sqlDriver';
+import { type Entry, ENTRY_KINDS, type EntryKind } from '../../models/journal/entry';
+import type { JournalFilter } from '../../models/journal/filter';
+import type { SqlExecutor } from '../connection';
+import { convertFlightRow, type FlightRow } from '../flightRepository';
+
 import {
   createFromClause,
   ENTRY_SOURCES,
@@ -5,11 +11,6 @@ import {
   joinFragments,
   type SqlFragment,
 } from './entrySources';
-import type { SqlValue } from '../../device/sqlDriver';
-import { type Entry, ENTRY_KINDS, type EntryKind } from '../../models/journal/entry';
-import type { JournalFilter } from '../../models/journal/filter';
-import type { SqlExecutor } from '../connection';
-import { convertFlightRow, type FlightRow } from '../flightRepository';
 
 export const JOURNAL_PAGE_SIZE = 50;
 

@@ -1,7 +1,8 @@
-import { createFromClause, ENTRY_SOURCES, getFilteredKinds, joinFragments } from './entrySources';
 import { ENTRY_KINDS, type EntryKind } from '../../models/journal/entry';
 import type { JournalFilter } from '../../models/journal/filter';
 import type { SqlExecutor } from '../connection';
+
+import { createFromClause, ENTRY_SOURCES, getFilteredKinds, joinFragments } from './entrySources';
 
 export type EntryCounts = Record<EntryKind, number>;
 

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useRecorder, useRecorderCommand } from './useRecorder';
 import { getBird } from '../../database/birdRepository';
 import { formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/text';
 import { showErrorToast } from '../../utils/toast';
 import { useAppContext } from '../useAppContext';
 import { useFormatter } from '../useFormatter';
+
+import { useRecorder, useRecorderCommand } from './useRecorder';
 
 /** On mount, offers to resume or save a flight that an earlier process left. */
 export function useRecoveryOffer(): void {

@@ -1,9 +1,10 @@
-import type { ImportStep } from './importSteps';
-import type { ImportFlow } from './useImportFlow';
 import type { Bird } from '../../models/bird';
 import { type BirdChoice, findBirdByName } from '../../models/import/birdChoice';
 import type { NameGroup } from '../../services/import/groupRowsByName';
 import type { Assignment } from '../../services/import/importWeights';
+
+import type { ImportStep } from './importSteps';
+import type { ImportFlow } from './useImportFlow';
 
 /**
  * Matches each name in the file to a bird, unless the user has chosen otherwise. Rows without a name go to

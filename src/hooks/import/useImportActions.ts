@@ -1,5 +1,3 @@
-import type { ImportStep } from './importSteps';
-import type { ImportFlow } from './useImportFlow';
 import type { FormatAnswers } from '../../models/import/sheetFormat';
 import { groupRowsByName } from '../../services/import/groupRowsByName';
 import { type Assignment, importWeights, planImport, undoImport } from '../../services/import/importWeights';
@@ -8,6 +6,9 @@ import { readWorkbook, type WeightSheet } from '../../services/import/readWorkbo
 import { showToast } from '../../utils/toast';
 import { useAppContext } from '../useAppContext';
 import { useFormatter } from '../useFormatter';
+
+import type { ImportStep } from './importSteps';
+import type { ImportFlow } from './useImportFlow';
 
 /** The transitions between the steps of `flow`. */
 export function useImportActions(flow: ImportFlow) {

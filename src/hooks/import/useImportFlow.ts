@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { ImportStep } from './importSteps';
 import type { BirdChoice } from '../../models/import/birdChoice';
 import type { ProgressListener } from '../../services/bulkJob';
 import { showToast } from '../../utils/toast';
 import { useProgressMutation } from '../useProgressMutation';
+
+import type { ImportStep } from './importSteps';
 
 type StepJob = (onProgress: ProgressListener) => Promise<void>;
 

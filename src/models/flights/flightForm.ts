@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { type DisplayUnit, SPEED_UNITS, TEMPERATURE_UNITS } from './flightUnits';
 import { type Flight, flightSchema } from '../flight';
 import {
   createOptionalTextField,
@@ -12,6 +11,8 @@ import { createDecimalCodec } from '../quantityCodec';
 import { createRangeSchema } from '../recordFields';
 import type { DistanceUnit } from '../settings';
 import { METRES_PER_UNIT } from '../units';
+
+import { type DisplayUnit, SPEED_UNITS, TEMPERATURE_UNITS } from './flightUnits';
 
 export const WEATHER_FIELD_NAMES = [
   'weatherTempC',

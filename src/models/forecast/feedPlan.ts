@@ -2,6 +2,7 @@ import type { Band } from '../band';
 import type { HealthNote } from '../healthNote';
 import { roundToDecimals } from '../units';
 import type { WeightPoint } from '../weightHistory';
+
 import { getEmptyCropWeights, getHoursBetween, type WeighIn } from './history';
 
 export const MAX_DAILY_DROP_PERCENT = 2;

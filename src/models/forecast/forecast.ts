@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 
 import type { Band } from '../band';
 import { RECENT_WEIGH_IN_MS, type WeightLog } from '../weightLog';
+
 import { type FeedPlan, type FeedPlanInput, planFeed } from './feedPlan';
 import { DIGESTION_HOURS, getHoursBetween, hasKillBetween, type Kill, type WeighIn } from './history';
 import { estimateLossRate, type LossInterval } from './lossRate';

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Band } from '../band';
+
 import { getHoursBetween, hasKillBetween, type WeighIn, type WeighInHistory } from './history';
 import { estimateLossRate, LOSS_WINDOW_DAYS } from './lossRate';
 

@@ -1,5 +1,6 @@
 import { roundToDecimals } from '../units';
 import type { WeightPoint } from '../weightHistory';
+
 import { getEmptyCropWeights, getHoursBetween, type WeighIn } from './history';
 
 const MIN_NOTICE_PERCENT = 5;

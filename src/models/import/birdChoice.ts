@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { getNameKey } from './weightRow';
 import { type Bird, birdFields } from '../bird';
+
+import { getNameKey } from './weightRow';
 
 /** Where the rows under one name go. The bird may be stored or new. */
 export type BirdChoice = Bird | 'skip';

@@ -1,11 +1,12 @@
 import type { z } from 'zod';
 
+import { CASTINGS, MUTES } from '../weightLog';
+
 import { type Amount, type AmountFormat, parseAmount } from './parseAmount';
 import { type DateOrder, parseDate, type ParsedDate } from './parseDate';
 import { parseCasting, parseMutes, parseResponse } from './parseObservations';
 import { parseTime } from './parseTime';
 import { type Cell, isBlankCell } from './sheet';
-import { CASTINGS, MUTES } from '../weightLog';
 
 const MAX_QUOTED_LENGTH = 40;
 

@@ -1,3 +1,6 @@
+import { labelSchema, noteSchema, pastTimestampSchema } from '../recordFields';
+import { weightLogSchema } from '../weightLog';
+
 import {
   InvalidCellError,
   memoizeReader,
@@ -15,8 +18,6 @@ import { convertToTimestamp, type DateOrder } from './parseDate';
 import type { DecimalSeparator } from './parseNumber';
 import { type Cell, isBlankCell, normalizeCell, type SheetRow } from './sheet';
 import type { TimePrecision, WeightRow } from './weightRow';
-import { labelSchema, noteSchema, pastTimestampSchema } from '../recordFields';
-import { weightLogSchema } from '../weightLog';
 
 /** How to read the values that do not describe themselves. */
 interface SheetFormat {

@@ -1,6 +1,7 @@
+import { GRAMS_PER_UNIT, OUNCES_PER_POUND, roundToDecimals } from '../units';
+
 import { type DecimalSeparator, type ParsedNumber, parseNumber } from './parseNumber';
 import { type Cell, indexWords, normalizeCell } from './sheet';
-import { GRAMS_PER_UNIT, OUNCES_PER_POUND, roundToDecimals } from '../units';
 
 const UNITS = {
   g: { baseUnit: 'g', factor: 1 },

@@ -1,5 +1,6 @@
-import { type Cell, indexWords, normalizeCell } from './sheet';
 import { RESPONSE_LABELS, type WeightLog } from '../weightLog';
+
+import { type Cell, indexWords, normalizeCell } from './sheet';
 
 const RATING_PATTERN = /^([1-5])(?:[.,]0+| ?(?:\/|of) ?5)?$/;
 const RESPONSE_KEYS = RESPONSE_LABELS.map(normalizeCell);

@@ -1,9 +1,10 @@
-import type { KeptFix, LocationFix } from './fix';
-import { createRouteFilter, filterFix, MAX_CLOCK_SKEW_MS, type RouteFilter } from './routeFilter';
-import { getClosingFixes, type Segment } from './segment';
 import type { Flight, RoutePoint } from '../flight';
 import { EMPTY_OUTLINE, extendOutline, type OutlinePoint, type RouteOutline } from '../flights/routeOutline';
 import { getRouteDistanceM } from '../geometry';
+
+import type { KeptFix, LocationFix } from './fix';
+import { createRouteFilter, filterFix, MAX_CLOCK_SKEW_MS, type RouteFilter } from './routeFilter';
+import { getClosingFixes, type Segment } from './segment';
 
 /** A flight in progress. Every function here returns a new value and performs no I/O. */
 export interface Recording {

@@ -1,6 +1,7 @@
+import { getHaversineDistanceM } from '../geometry';
+
 import { isUsableFix, type KeptFix, type LocationFix, type UsableFix } from './fix';
 import { extendSegment, getClosingFixes, type Segment } from './segment';
-import { getHaversineDistanceM } from '../geometry';
 
 /** Turns the fixes of one stretch of recording, from Start or Resume to Pause or Stop, into kept fixes. */
 export interface RouteFilter {
@@ -54,7 +55,9 @@ function getOutliers({ segment, speedMps, outliers }: RouteFilter, fix: UsableFi
 
 function acceptFix({ filter, keptFixes }: FilterResult, fix: UsableFix): FilterResult {
   const lastFix = filter.segment?.lastFix;
-  const speedMps = lastFix ? getHaversineDistanceM(lastFix, fix) / getElapsedSec(lastFix, fix) : MAX_SPEED_MPS;
+  const speedMps = lastFix
+    ? getHaversineDistanceM(lastFix, fix) / getElapsedSec(lastFix, fix)
+    : MAX_SPEED_MPS;
   const extension = extendSegment(filter.segment, fix);
   return {
     filter: { ...filter, segment: extension.segment, speedMps, outliers: [] },

@@ -1,5 +1,6 @@
-import type { KeptFix, UsableFix } from './fix';
 import { getDistanceToLineM, getHaversineDistanceM } from '../geometry';
+
+import type { KeptFix, UsableFix } from './fix';
 
 /**
  * A route segment in progress. GPS drift adds distance at every kept point, so a straight stretch keeps few

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { createRefusal, REFUSAL_MESSAGES } from './refusals';
 import type { RecordTableName } from '../../database/backupQueries';
 import { MIGRATIONS } from '../../database/migrateDatabase';
 import { timestampSchema } from '../../models/recordFields';
 import { type Settings, settingsSchema } from '../../models/settings';
 import { BYTES_PER_MEGABYTE, decodeUtf8 } from '../readPickedFile';
+
+import { createRefusal, REFUSAL_MESSAGES } from './refusals';
 
 // docs/backup-format.md describes both file formats.
 

@@ -1,11 +1,12 @@
-import { getPageEntryName, MANIFEST_ENTRY_NAME } from './backupFormat';
-import { type Snapshot, type SnapshotFile, writeSnapshot } from './writeSnapshot';
-import { createZipWriter } from './zipWriter';
 import { mapRecordTables, RECORD_TABLE_NAMES } from '../../database/backupQueries';
 import { listBirds } from '../../database/birdRepository';
 import type { PhotoStore } from '../../device/photoStore';
 import type { ProgressListener } from '../bulkJob';
 import type { AppContext } from '../dependencies';
+
+import { getPageEntryName, MANIFEST_ENTRY_NAME } from './backupFormat';
+import { type Snapshot, type SnapshotFile, writeSnapshot } from './writeSnapshot';
+import { createZipWriter } from './zipWriter';
 
 async function writeArchive(snapshot: Snapshot, photoStore: PhotoStore): Promise<void> {
   const zip = createZipWriter(snapshot.writeBytes);

@@ -1,7 +1,8 @@
-import { type Snapshot, type SnapshotFile, writeSnapshot } from './writeSnapshot';
 import { RECORD_TABLE_NAMES } from '../../database/backupQueries';
 import type { ProgressListener } from '../bulkJob';
 import type { AppContext } from '../dependencies';
+
+import { type Snapshot, type SnapshotFile, writeSnapshot } from './writeSnapshot';
 
 async function writeJsonDocument({ header, forEachPage, writeBytes }: Snapshot): Promise<void> {
   const encoder = new TextEncoder();

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { mapRecordTables } from '../../database/backupQueries';
+import type { FileReader } from '../../device/files';
+
 import {
   assertSizeWithin,
   type BackupSource,
@@ -10,8 +13,6 @@ import {
 } from './backupFormat';
 import { type ByteRange, JsonScanner, type ScannedArray } from './jsonScanner';
 import { createRefusal } from './refusals';
-import { mapRecordTables } from '../../database/backupQueries';
-import type { FileReader } from '../../device/files';
 
 const CHUNK_BYTES = 256 * 1024;
 const PREFIX_BYTES = 1024;

@@ -1,11 +1,12 @@
-import type { BackupSource } from './backupFormat';
-import type { RecordReader } from './recordReader';
-import { createRefusal } from './refusals';
-import { type BirdChanges, getRecordChange } from './restoreSummary';
 import { saveBird } from '../../database/birdRepository';
 import type { SqlExecutor } from '../../database/connection';
 import type { PhotoStore } from '../../device/photoStore';
 import type { Bird } from '../../models/bird';
+
+import type { BackupSource } from './backupFormat';
+import type { RecordReader } from './recordReader';
+import { createRefusal } from './refusals';
+import { type BirdChanges, getRecordChange } from './restoreSummary';
 
 export type PhotoTarget = Pick<PhotoStore, 'hasPhoto' | 'writeBytes'>;
 

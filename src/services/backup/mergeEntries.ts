@@ -1,6 +1,3 @@
-import type { RecordReader } from './recordReader';
-import { createRefusal } from './refusals';
-import { type BirdChanges, getRecordChange, type RecordChange } from './restoreSummary';
 import {
   deleteRoutes,
   type EntryTableName,
@@ -12,6 +9,10 @@ import {
 import type { SqlExecutor } from '../../database/connection';
 import { insertRoutePoints } from '../../database/routePointRepository';
 import { createUpsertClause, insertRows, type Table } from '../../database/table';
+
+import type { RecordReader } from './recordReader';
+import { createRefusal } from './refusals';
+import { type BirdChanges, getRecordChange, type RecordChange } from './restoreSummary';
 
 interface EntryMerge {
   transaction: SqlExecutor;

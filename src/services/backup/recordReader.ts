@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import type { BackupSource } from './backupFormat';
-import { createRefusal } from './refusals';
 import type { RecordTableName, RecordTypes } from '../../database/backupQueries';
 import { birdSchema } from '../../models/bird';
 import { UserFacingError } from '../../models/errors';
 import { flightSchema, routePointSchema } from '../../models/flight';
 import { healthNoteSchema } from '../../models/healthNote';
 import { weightLogSchema } from '../../models/weightLog';
+
+import type { BackupSource } from './backupFormat';
+import { createRefusal } from './refusals';
 
 const RECORD_SCHEMAS: { [Name in RecordTableName]: z.ZodType<RecordTypes[Name]> } = {
   birds: z.compile(birdSchema),

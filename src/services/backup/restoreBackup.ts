@@ -1,3 +1,12 @@
+import { isConstraintError } from '../../database/backupQueries';
+import { listBirds } from '../../database/birdRepository';
+import type { SqlExecutor } from '../../database/connection';
+import { saveSettings } from '../../database/settingsRepository';
+import type { FileReader, PickedFile } from '../../device/files';
+import type { PhotoStore } from '../../device/photoStore';
+import { assertNoFlightInProgress, createProgressReporter, type ProgressListener } from '../bulkJob';
+import type { AppContext } from '../dependencies';
+
 import { assertSizeWithin, type BackupSource, MAX_FILE_BYTES } from './backupFormat';
 import { confirmBackup } from './backupStatus';
 import { hasJsonObjectPrefix, openJsonSource } from './jsonSource';
@@ -8,14 +17,6 @@ import { createRefusal } from './refusals';
 import type { RestoreSummary } from './restoreSummary';
 import { hasZipSignature } from './zipReader';
 import { openZipSource } from './zipSource';
-import { isConstraintError } from '../../database/backupQueries';
-import { listBirds } from '../../database/birdRepository';
-import type { SqlExecutor } from '../../database/connection';
-import { saveSettings } from '../../database/settingsRepository';
-import type { FileReader, PickedFile } from '../../device/files';
-import type { PhotoStore } from '../../device/photoStore';
-import { assertNoFlightInProgress, createProgressReporter, type ProgressListener } from '../bulkJob';
-import type { AppContext } from '../dependencies';
 
 type RestoreContext = Pick<AppContext, 'database' | 'photoStore'>;
 

@@ -1,4 +1,3 @@
-import { type BackupHeader, createHeader, MAX_FILE_BYTES } from './backupFormat';
 import { countRows, type RecordTableName } from '../../database/backupQueries';
 import type { SqlExecutor } from '../../database/connection';
 import { forEachJsonPage } from '../../database/jsonPageQueries';
@@ -8,6 +7,8 @@ import { UserFacingError } from '../../models/errors';
 import { assertNoFlightInProgress, createProgressReporter, type ProgressListener } from '../bulkJob';
 import type { AppContext } from '../dependencies';
 import { createExportFileName, writeExportFile } from '../exportFile';
+
+import { type BackupHeader, createHeader, MAX_FILE_BYTES } from './backupFormat';
 
 export interface Snapshot {
   transaction: SqlExecutor;

@@ -1,9 +1,10 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { inflateSync } from 'fflate';
 
+import type { FileReader } from '../../device/files';
+
 import { assertSizeWithin, MAX_PART_BYTES } from './backupFormat';
 import { createRefusal } from './refusals';
-import type { FileReader } from '../../device/files';
 
 // fflate's readers check no CRC, and need either the whole archive in memory or its entries in order.
 // The offsets below are those of PKWARE's APPNOTE, section 4.3.

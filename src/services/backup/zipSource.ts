@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { mapRecordTables } from '../../database/backupQueries';
+import type { FileReader } from '../../device/files';
+
 import {
   type BackupSource,
   decodeText,
@@ -10,8 +13,6 @@ import {
 } from './backupFormat';
 import { createRefusal } from './refusals';
 import { createZipReader } from './zipReader';
-import { mapRecordTables } from '../../database/backupQueries';
-import type { FileReader } from '../../device/files';
 
 const manifestSchema = z.object({ pageCounts: z.object(mapRecordTables(() => z.int().min(0))) });
 

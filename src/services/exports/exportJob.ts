@@ -1,10 +1,11 @@
-import type { CellValue, Column, ExportUnits } from './exportColumns';
 import { listBirds } from '../../database/birdRepository';
 import type { SqlExecutor } from '../../database/connection';
 import type { EntryReader } from '../../database/exportQueries';
 import type { Bird } from '../../models/bird';
 import { UserFacingError } from '../../models/errors';
 import { createProgressReporter, type ProgressListener } from '../bulkJob';
+
+import type { CellValue, Column, ExportUnits } from './exportColumns';
 
 export interface ExportOptions {
   units: ExportUnits;

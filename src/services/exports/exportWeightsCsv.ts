@@ -1,14 +1,15 @@
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 
-import { type CellType, type CellValue, createWeightLogColumns } from './exportColumns';
-import { createEntryExporter, type ExportOptions, getExportSubject, listExportedBirds } from './exportJob';
 import { countEntries, readWeightLogPages } from '../../database/exportQueries';
 import type { ExportedFile } from '../../device/files';
 import { UserFacingError } from '../../models/errors';
 import { escapeSpreadsheetText } from '../../models/spreadsheetText';
 import type { AppContext } from '../dependencies';
 import { createExportFileName, writeExportFile } from '../exportFile';
+
+import { type CellType, type CellValue, createWeightLogColumns } from './exportColumns';
+import { createEntryExporter, type ExportOptions, getExportSubject, listExportedBirds } from './exportJob';
 
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,13 +1,4 @@
 import {
-  type Column,
-  createBirdColumns,
-  createFlightColumns,
-  createWeightLogColumns,
-  HEALTH_NOTE_COLUMNS,
-} from './exportColumns';
-import { createEntryExporter, type ExportOptions, getExportSubject, listExportedBirds } from './exportJob';
-import { createXlsxWriter } from './xlsxWriter';
-import {
   countEntries,
   type EntryReader,
   readFlightPages,
@@ -17,6 +8,16 @@ import {
 import type { ExportedFile } from '../../device/files';
 import type { AppContext } from '../dependencies';
 import { createExportFileName, writeExportFile } from '../exportFile';
+
+import {
+  type Column,
+  createBirdColumns,
+  createFlightColumns,
+  createWeightLogColumns,
+  HEALTH_NOTE_COLUMNS,
+} from './exportColumns';
+import { createEntryExporter, type ExportOptions, getExportSubject, listExportedBirds } from './exportJob';
+import { createXlsxWriter } from './xlsxWriter';
 
 export async function exportWorkbook(
   { database, files }: Pick<AppContext, 'database' | 'files'>,

@@ -1,5 +1,6 @@
-import type { CellType, ColumnFormat } from './exportColumns';
 import { escapeMarkup, XML_DECLARATION } from '../../utils/markup';
+
+import type { CellType, ColumnFormat } from './exportColumns';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN_NAMESPACE = `${SCHEMAS}/spreadsheetml/2006/main`;

@@ -1,5 +1,8 @@
 import { Zip, ZipDeflate } from 'fflate';
 
+import type { FileWriter } from '../../device/files';
+import { forEachPage } from '../import/forEachPage';
+
 import type { CellType, CellValue, ColumnFormat } from './exportColumns';
 import {
   createPackageParts,
@@ -13,8 +16,6 @@ import {
   SHARED_STRINGS_START,
   STYLE_INDEXES,
 } from './xlsxParts';
-import type { FileWriter } from '../../device/files';
-import { forEachPage } from '../import/forEachPage';
 
 const DAY_MS = 86_400_000;
 const MINUTES_PER_DAY = 1440;

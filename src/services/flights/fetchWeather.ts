@@ -35,7 +35,10 @@ export async function fetchWeather(
 
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new Error(`Weather request timed out after ${TIMEOUT_MS} ms`)), TIMEOUT_MS);
+    timer = setTimeout(
+      () => reject(new Error(`Weather request timed out after ${TIMEOUT_MS} ms`)),
+      TIMEOUT_MS,
+    );
   });
   try {
     return await Promise.race([requestWeather(weatherProvider, position, at), timeout]);

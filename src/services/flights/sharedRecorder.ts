@@ -1,7 +1,8 @@
-import { Recorder, type RecorderContext } from './recorder';
 import type { Database } from '../../database/connection';
 import type { FixListener } from '../../device/location';
 import type { Dependencies } from '../dependencies';
+
+import { Recorder, type RecorderContext } from './recorder';
 
 const recorders = new WeakMap<Database, Recorder>();
 

@@ -1,6 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { formatGpxHeader, formatGpxPoints, GPX_FOOTER } from './formatGpx';
 import { getBird } from '../../database/birdRepository';
 import { listRoutePoints } from '../../database/routePointRepository';
 import type { ExportedFile } from '../../device/files';
@@ -9,6 +8,8 @@ import type { Flight } from '../../models/flight';
 import type { AppContext } from '../dependencies';
 import { createExportFileName, writeExportFile } from '../exportFile';
 import { forEachPage } from '../import/forEachPage';
+
+import { formatGpxHeader, formatGpxPoints, GPX_FOOTER } from './formatGpx';
 
 /** Writes GPX 1.1 with one track, and a segment for each stretch between pauses. */
 export async function exportGpx(

@@ -1,9 +1,10 @@
-import { createGpxParser } from './gpxParser';
 import type { PickedFile } from '../../device/files';
 import { UserFacingError } from '../../models/errors';
 import { createGpxTrack, type GpxTrack, MAX_GPX_MEGABYTES, type TrackPoint } from '../../models/gpxTrack';
 import { createProgressReporter, type ProgressListener } from '../bulkJob';
 import { readPickedFile } from '../readPickedFile';
+
+import { createGpxParser } from './gpxParser';
 
 const CHUNK_SIZE_BYTES = 32 * 1024;
 

@@ -1,6 +1,7 @@
-import { MAX_BIRD_COUNT } from './limits';
 import { UserFacingError } from '../../models/errors';
 import { getNameKey, type WeightRow } from '../../models/import/weightRow';
+
+import { MAX_BIRD_COUNT } from './limits';
 
 export interface NameGroup {
   /** The first spelling in the file. Null for the rows that have no name. */

@@ -1,4 +1,3 @@
-import { forEachPage } from './forEachPage';
 import { BIRD_TABLE, countBirdEntries, deleteBird, listBirds } from '../../database/birdRepository';
 import type { SqlExecutor } from '../../database/connection';
 import { insertRows } from '../../database/table';
@@ -14,6 +13,8 @@ import { getNameKey, type WeightRow } from '../../models/import/weightRow';
 import type { WeightLog } from '../../models/weightLog';
 import { assertNoFlightInProgress, createProgressReporter, type ProgressListener } from '../bulkJob';
 import type { AppContext } from '../dependencies';
+
+import { forEachPage } from './forEachPage';
 
 /** Rows and the bird that they go to. A bird that is not stored yet is created by the import. */
 export interface Assignment {

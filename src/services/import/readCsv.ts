@@ -1,11 +1,12 @@
 import { parse, type Parser, type ParseResult } from 'papaparse';
 
-import { assertColumnCount, assertRowCount } from './limits';
 import { MAX_PREAMBLE_ROW_COUNT } from '../../models/import/detectLayout';
 import { isDate } from '../../models/import/parseDate';
 import { hasContent, type Sheet, type SheetRow } from '../../models/import/sheet';
 import { unescapeSpreadsheetText } from '../../models/spreadsheetText';
 import { createProgressReporter, type ProgressListener } from '../bulkJob';
+
+import { assertColumnCount, assertRowCount } from './limits';
 
 /** In order of precedence: a decimal comma makes a semicolon file look comma-separated too. */
 const DELIMITERS = ['\t', ';', ','];

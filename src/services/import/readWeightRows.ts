@@ -1,5 +1,3 @@
-import { forEachPage } from './forEachPage';
-import { assertRowCount } from './limits';
 import { InvalidCellError } from '../../models/import/cellReaders';
 import { findMissingRole, hasWeights } from '../../models/import/columns';
 import { createRowReader, type RowReader } from '../../models/import/createRowReader';
@@ -15,6 +13,9 @@ import {
 import { createStructureValidator, isRepeatedHeader } from '../../models/import/tableStructure';
 import type { RowError, WeightRow } from '../../models/import/weightRow';
 import type { ProgressListener } from '../bulkJob';
+
+import { forEachPage } from './forEachPage';
+import { assertRowCount } from './limits';
 
 export interface SheetContents {
   rows: WeightRow[];

@@ -1,12 +1,13 @@
-import { assertRowCount, MAX_FILE_MEGABYTES } from './limits';
-import { readCsv } from './readCsv';
-import { readXlsx } from './xlsx/readXlsx';
 import type { PickedFile } from '../../device/files';
 import { UserFacingError } from '../../models/errors';
 import { findMissingRole } from '../../models/import/columns';
 import { detectLayout, type Layout } from '../../models/import/detectLayout';
 import type { ProgressListener } from '../bulkJob';
 import { decodeUtf8, readPickedFile } from '../readPickedFile';
+
+import { assertRowCount, MAX_FILE_MEGABYTES } from './limits';
+import { readCsv } from './readCsv';
+import { readXlsx } from './xlsx/readXlsx';
 
 export interface WeightSheet extends Layout {
   /** Null for a CSV file. */

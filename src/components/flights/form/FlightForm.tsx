@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { MeasurementFields } from './MeasurementFields';
-import { WeatherFields } from './WeatherFields';
+import { useSelectableBirds } from '../../../hooks/birds/useBirds';
 import { useFlightForm } from '../../../hooks/flights/useFlightForm';
 import { useQuarrySuggestions } from '../../../hooks/flights/useQuarrySuggestions';
-import { useSelectableBirds } from '../../../hooks/useBirds';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import type { Flight, FlightWeather } from '../../../models/flight';
 import { BirdPicker } from '../../birds/BirdPicker';
@@ -15,6 +13,9 @@ import { TextField } from '../../form/TextField';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
+
+import { MeasurementFields } from './MeasurementFields';
+import { WeatherFields } from './WeatherFields';
 
 const OUTCOME_OPTIONS = [
   { value: true, label: 'Kill' },

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { SvgRouteMap } from './SvgRouteMap';
 import { useAppContext } from '../../../hooks/useAppContext';
 import {
   EMPTY_OUTLINE,
@@ -11,6 +10,8 @@ import {
 } from '../../../models/flights/routeOutline';
 import { createStyleHook } from '../../../theme/themeContext';
 import { radii } from '../../../theme/tokens';
+
+import { SvgRouteMap } from './SvgRouteMap';
 
 interface RouteMapProps {
   /** Any number of points. The map renders again only when this array changes identity. */

@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getLocationProblem, LocationProblemBanner } from './LocationProblemBanner';
 import { useFlyingWeight } from '../../../hooks/flights/useFlights';
 import type { LocationAccess } from '../../../hooks/flights/useLocationAccess';
 import { useRecorder } from '../../../hooks/flights/useRecorder';
@@ -19,6 +18,8 @@ import { ENTRY_ICONS } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { FlyingWeightRow } from '../FlyingWeightRow';
+
+import { getLocationProblem, LocationProblemBanner } from './LocationProblemBanner';
 
 function CurrentWeightRow({ bird }: { bird: Bird }) {
   const navigation = useNavigation();

@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ElapsedTime, LiveDistance } from './LiveFigures';
-import { LiveMap } from './LiveMap';
-import { RecordingProblem, SignalBadge } from './RecordingStatus';
+import { useBird } from '../../../hooks/birds/useBirds';
 import { useRecorderCommand } from '../../../hooks/flights/useRecorder';
-import { useBird } from '../../../hooks/useBirds';
 import { useRecordingState } from '../../../stores/recordingStore';
 import { createStyleHook } from '../../../theme/themeContext';
 import { spacing } from '../../../theme/tokens';
@@ -15,6 +12,10 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Icon } from '../../ui/Icon';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+
+import { ElapsedTime, LiveDistance } from './LiveFigures';
+import { LiveMap } from './LiveMap';
+import { RecordingProblem, SignalBadge } from './RecordingStatus';
 
 /** Below this, a time of an hour or more does not fit beside the distance at full size. */
 const MIN_WIDE_SCREEN_WIDTH = 360;

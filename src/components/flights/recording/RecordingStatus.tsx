@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getLocationProblem, LocationProblemBanner } from './LocationProblemBanner';
 import { useLocationAccess } from '../../../hooks/flights/useLocationAccess';
 import { getUserMessage } from '../../../models/errors';
 import { getSignalStatus } from '../../../models/recording/signal';
@@ -8,6 +7,8 @@ import { useRecordingStore } from '../../../stores/recordingStore';
 import { spacing } from '../../../theme/tokens';
 import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
+
+import { getLocationProblem, LocationProblemBanner } from './LocationProblemBanner';
 
 const SIGNAL_BADGES = {
   searching: { icon: 'crosshairs-question', label: 'Finding GPS', color: 'textSecondary' },

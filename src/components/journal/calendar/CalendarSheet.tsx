@@ -5,8 +5,6 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MonthGrid } from './MonthGrid';
-import { MonthPicker } from './MonthPicker';
 import type { TimeRange } from '../../../database/journal/pageQueries';
 import { useEntryTimeRange } from '../../../hooks/journal/useJournalCalendar';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -17,6 +15,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
 import { Sheet } from '../../ui/Sheet';
+
+import { MonthGrid } from './MonthGrid';
+import { MonthPicker } from './MonthPicker';
 
 interface CalendarProps {
   filter: JournalFilter;

@@ -3,7 +3,6 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { View } from 'react-native';
 
-import { EntryMarker, MARKER_SIZE } from './EntryMarker';
 import { useEntryKindsByDay } from '../../../hooks/journal/useJournalCalendar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { listGridWeeks } from '../../../models/journal/calendar';
@@ -15,6 +14,8 @@ import { AppText } from '../../ui/AppText';
 import { ErrorState } from '../../ui/ErrorState';
 import { Touchable } from '../../ui/Touchable';
 import { ENTRY_KIND_LABELS } from '../entryKindLabels';
+
+import { EntryMarker, MARKER_SIZE } from './EntryMarker';
 
 interface DayCellProps {
   day: number;

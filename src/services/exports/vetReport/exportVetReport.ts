@@ -1,11 +1,12 @@
-import { loadVetReport } from './loadVetReport';
-import { renderVetReport } from './renderVetReport';
 import type { ExportedFile } from '../../../device/files';
 import type { PageLayout } from '../../../device/printer';
 import type { Bird } from '../../../models/bird';
 import type { Formatter } from '../../../utils/formatter';
 import type { AppContext } from '../../dependencies';
 import { createExportFileName } from '../../exportFile';
+
+import { loadVetReport } from './loadVetReport';
+import { renderVetReport } from './renderVetReport';
 
 const A4_PAGE: PageLayout = { widthPt: 595, heightPt: 842, marginPt: 42 };
 const LETTER_PAGE: PageLayout = { widthPt: 612, heightPt: 792, marginPt: 42 };

@@ -1,13 +1,14 @@
-import type { VetReport } from './loadVetReport';
-import { renderStyles } from './reportStyles';
-import { renderHealthTable, renderWeightTable } from './reportTables';
-import { renderWeightSummary } from './reportWeightSummary';
 import type { PageLayout } from '../../../device/printer';
 import { getBand } from '../../../models/band';
 import { MARK_PATH } from '../../../theme/mark';
 import type { Formatter } from '../../../utils/formatter';
 import { html, type Html } from '../../../utils/markup';
 import { joinDetails } from '../../../utils/text';
+
+import type { VetReport } from './loadVetReport';
+import { renderStyles } from './reportStyles';
+import { renderHealthTable, renderWeightTable } from './reportTables';
+import { renderWeightSummary } from './reportWeightSummary';
 
 function renderIdentityField(label: string, value: string | number | null): Html {
   return html`

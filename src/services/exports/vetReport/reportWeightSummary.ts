@@ -1,13 +1,14 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { VetReport } from './loadVetReport';
-import { renderWeightChart } from './reportChart';
-import { renderBandDeviation } from './reportTables';
 import { getBand } from '../../../models/band';
 import { getWeightExtent } from '../../../models/weightHistory';
 import type { WeightLog } from '../../../models/weightLog';
 import type { Formatter } from '../../../utils/formatter';
 import { html, type Html } from '../../../utils/markup';
+
+import type { VetReport } from './loadVetReport';
+import { renderWeightChart } from './reportChart';
+import { renderBandDeviation } from './reportTables';
 
 const CHANGE_DAY_COUNT = 7;
 

@@ -1,8 +1,9 @@
-import { convertCellValue, type WorkbookTables } from './cellValues';
-import type { PartReader } from './partReader';
 import { MAX_PREAMBLE_ROW_COUNT } from '../../../models/import/detectLayout';
 import type { SheetRow } from '../../../models/import/sheet';
 import { assertColumnCount, assertRowCount } from '../limits';
+
+import { convertCellValue, type WorkbookTables } from './cellValues';
+import type { PartReader } from './partReader';
 
 /** Returns 0 for "A7" and 26 for "AA7". */
 function getColumnIndex(address: string): number {

@@ -1,9 +1,10 @@
-import { decodeXlsxText, isDateFormat } from './cellValues';
-import { createPartReader, type PartReader } from './partReader';
-import { readSheetRows } from './readSheetRows';
 import { UserFacingError } from '../../../models/errors';
 import type { Sheet } from '../../../models/import/sheet';
 import type { ProgressListener } from '../../bulkJob';
+
+import { decodeXlsxText, isDateFormat } from './cellValues';
+import { createPartReader, type PartReader } from './partReader';
+import { readSheetRows } from './readSheetRows';
 
 /** Returns the id, kind and archive path of each part that the workbook refers to. */
 async function readRelationships(readPart: PartReader) {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { getWeightLog } from '../database/weightLogRepository';
+import { getWeightLog } from '../../database/weightLogRepository';
+import { useAppContext } from '../useAppContext';
 
 export function useWeightLog(weightLogId: string) {
   const { database } = useAppContext();

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useAppContext } from './useAppContext';
-import { loadFeedTargets } from '../services/feedTargets';
+import { loadFeedTargets } from '../../services/feedTargets';
+import { useAppContext } from '../useAppContext';
 
 /** The time is fixed at mount, so that a weigh-in does not expire while its form is open. */
 export function useFeedTargets() {

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { getBird, listBirds } from '../database/birdRepository';
-import type { Bird } from '../models/bird';
+import { getBird, listBirds } from '../../database/birdRepository';
+import type { Bird } from '../../models/bird';
+import { useAppContext } from '../useAppContext';
 
 function useBirdList(select?: (birds: Bird[]) => Bird[]) {
   const { database } = useAppContext();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { deleteFlight } from '../database/flightRepository';
-import { deleteHealthNote } from '../database/healthNoteRepository';
-import { deleteWeightLog } from '../database/weightLogRepository';
-import type { Entry } from '../models/journal/entry';
-import { showToast } from '../utils/toast';
+import { deleteFlight } from '../../database/flightRepository';
+import { deleteHealthNote } from '../../database/healthNoteRepository';
+import { deleteWeightLog } from '../../database/weightLogRepository';
+import type { Entry } from '../../models/journal/entry';
+import { showToast } from '../../utils/toast';
+import { useAppContext } from '../useAppContext';
 
 const DELETIONS = {
   flight: { deleteRecord: deleteFlight, noun: 'flight', result: 'Flight deleted' },

@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useAppContext } from './useAppContext';
-import { useFormSubmit } from './useFormSubmit';
-import { saveHealthNote } from '../database/healthNoteRepository';
+import { saveHealthNote } from '../../database/healthNoteRepository';
 import {
   createHealthNoteFormSchema,
   DEFAULT_FEATHER_CONDITION,
   type FeatherCondition,
   type HealthNote,
   type HealthNoteFormInput,
-} from '../models/healthNote';
-import { showToast } from '../utils/toast';
+} from '../../models/healthNote';
+import { showToast } from '../../utils/toast';
+import { useAppContext } from '../useAppContext';
+import { useFormSubmit } from '../useFormSubmit';
 
 export type HealthNoteFormOptions =
   | { storedNote: HealthNote }

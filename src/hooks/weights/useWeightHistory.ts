@@ -1,12 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { useFormatter } from './useFormatter';
-import { listPerformanceSamples } from '../database/flyingWeightQueries';
-import { analyzeFlyingWeight } from '../models/flyingWeight';
-import { GRAMS_PER_UNIT } from '../models/units';
-import type { ChartRange } from '../models/weightHistory';
-import { loadWeightHistory } from '../services/weightHistory';
+import { listPerformanceSamples } from '../../database/flyingWeightQueries';
+import { analyzeFlyingWeight } from '../../models/flyingWeight';
+import { GRAMS_PER_UNIT } from '../../models/units';
+import type { ChartRange } from '../../models/weightHistory';
+import { loadWeightHistory } from '../../services/weightHistory';
+import { useAppContext } from '../useAppContext';
+import { useFormatter } from '../useFormatter';
 
 export function useWeightHistory(birdId: string, range: ChartRange) {
   const { database } = useAppContext();

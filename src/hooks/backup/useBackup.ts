@@ -1,17 +1,17 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { useFormatter } from './useFormatter';
-import { useProgressMutation } from './useProgressMutation';
-import { countRows } from '../database/backupQueries';
+import { countRows } from '../../database/backupQueries';
 import {
   confirmBackup,
   dismissBackupPrompt,
   getLastBackupAt,
   isBackupPromptDue,
-} from '../services/backup/backupStatus';
-import { exportJson } from '../services/backup/exportJson';
-import type { SnapshotFile } from '../services/backup/writeSnapshot';
+} from '../../services/backup/backupStatus';
+import { exportJson } from '../../services/backup/exportJson';
+import type { SnapshotFile } from '../../services/backup/writeSnapshot';
+import { useAppContext } from '../useAppContext';
+import { useFormatter } from '../useFormatter';
+import { useProgressMutation } from '../useProgressMutation';
 
 const ZIP_FILE_TYPE = { mimeType: 'application/zip', uti: 'public.zip-archive' };
 const JSON_FILE_TYPE = { mimeType: 'application/json', uti: 'public.json' };
@@ -47,7 +47,7 @@ export function useBackupFlow() {
   const shareBackup = (file: SnapshotFile) => context.sharing.shareFile(file, ZIP_FILE_TYPE);
 
   const creation = useProgressMutation(async (_: void, onProgress) => {
-    const { createBackup } = await import('../services/backup/createBackup');
+    const { createBackup } = await import('../../services/backup/createBackup');
     const file = await createBackup(context, onProgress);
     onProgress(1);
     await shareBackup(file);

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { useFormatter } from './useFormatter';
-import type { ChosenTime } from '../models/forecast/forecast';
-import { loadForecastRecords, saveChosenTime } from '../services/forecast';
+import type { ChosenTime } from '../../models/forecast/forecast';
+import { loadForecastRecords, saveChosenTime } from '../../services/forecast';
+import { useAppContext } from '../useAppContext';
+import { useFormatter } from '../useFormatter';
 
 export function useForecastRecords(birdId: string) {
   const { database } = useAppContext();

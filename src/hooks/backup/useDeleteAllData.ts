@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { useSyncRecording } from './useSyncRecording';
-import { deleteAllData } from '../services/backup/deleteAllData';
-import { loadSettings } from '../stores/settingsStore';
-import { showToast } from '../utils/toast';
+import { deleteAllData } from '../../services/backup/deleteAllData';
+import { loadSettings } from '../../stores/settingsStore';
+import { showToast } from '../../utils/toast';
+import { useSyncRecording } from '../flights/useSyncRecording';
+import { useAppContext } from '../useAppContext';
 
 export function useDeleteAllData() {
   const context = useAppContext();

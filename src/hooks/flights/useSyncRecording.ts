@@ -1,4 +1,4 @@
-import { useRecorder } from './flights/useRecorder';
+import { useRecorder } from './useRecorder';
 
 /** Returns a function to await after deleting rows, which stops a recording whose flight no longer exists. */
 export function useSyncRecording(): () => Promise<void> {

@@ -2,19 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useAppContext } from './useAppContext';
-import { useFormSubmit } from './useFormSubmit';
-import { useFormatter } from './useFormatter';
-import { useWeightCodecs } from './useWeightCodecs';
-import { saveWeightLog } from '../database/weightLogRepository';
-import type { WeightLog } from '../models/weightLog';
+import { saveWeightLog } from '../../database/weightLogRepository';
+import type { WeightLog } from '../../models/weightLog';
 import {
   createWeightLogFormSchema,
   getWeightLogFormInput,
   isLargeWeightChange,
   type WeightLogFormValues,
-} from '../models/weightLogForm';
-import { loadWeighInHistory } from '../services/weighInHistory';
+} from '../../models/weightLogForm';
+import { loadWeighInHistory } from '../../services/weighInHistory';
+import { useAppContext } from '../useAppContext';
+import { useFormSubmit } from '../useFormSubmit';
+import { useFormatter } from '../useFormatter';
+
+import { useWeightCodecs } from './useWeightCodecs';
 
 /** `weightLog` is null for a new weigh-in. */
 export function useWeightLogForm(birdId: string, weightLog: WeightLog | null) {

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { saveBird } from '../database/birdRepository';
-import type { Bird } from '../models/bird';
+import { saveBird } from '../../database/birdRepository';
+import type { Bird } from '../../models/bird';
+import { useAppContext } from '../useAppContext';
 
 /** Archives `bird`, or brings it back when both fields are null. The caller shows the error. */
 export function useSetBirdArchive(bird: Bird) {

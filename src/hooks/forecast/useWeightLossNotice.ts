@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { useFormatter } from './useFormatter';
-import type { WeightLoss } from '../models/forecast/weightLoss';
-import { dismissWeightLossNotice, loadWeightLossNotice } from '../services/weightLossNotice';
+import type { WeightLoss } from '../../models/forecast/weightLoss';
+import { dismissWeightLossNotice, loadWeightLossNotice } from '../../services/weightLossNotice';
+import { useAppContext } from '../useAppContext';
+import { useFormatter } from '../useFormatter';
 
 export function useWeightLossNotice(birdId: string) {
   const { database } = useAppContext();

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useAppContext } from './useAppContext';
-import { loadWeighInHistory, type WeighInHistory, type WeighInKey } from '../services/weighInHistory';
-import { showErrorToast } from '../utils/toast';
+import { loadWeighInHistory, type WeighInHistory, type WeighInKey } from '../../services/weighInHistory';
+import { showErrorToast } from '../../utils/toast';
+import { useAppContext } from '../useAppContext';
 
 /** Undefined while loading. A failed read is a toast, so that the form stays usable. */
 export function useWeighInHistory({ id, birdId, loggedAt }: WeighInKey): WeighInHistory | undefined {

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { useFormatter } from './useFormatter';
-import { useSyncRecording } from './useSyncRecording';
-import { countBirdEntries } from '../database/birdRepository';
-import type { DialogAction } from '../device/dialogs';
-import type { Bird } from '../models/bird';
-import { deleteBirdWithPhoto } from '../services/birds';
-import { showErrorToast, showToast } from '../utils/toast';
+import { countBirdEntries } from '../../database/birdRepository';
+import type { DialogAction } from '../../device/dialogs';
+import type { Bird } from '../../models/bird';
+import { deleteBirdWithPhoto } from '../../services/birds';
+import { showErrorToast, showToast } from '../../utils/toast';
+import { useSyncRecording } from '../flights/useSyncRecording';
+import { useAppContext } from '../useAppContext';
+import { useFormatter } from '../useFormatter';
 
 type Choice = 'delete' | 'archive';
 

@@ -3,14 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useAppContext } from './useAppContext';
-import { useFormSubmit } from './useFormSubmit';
-import { useWeightCodecs } from './useWeightCodecs';
-import type { PhotoSource } from '../device/photoPicker';
-import type { Bird } from '../models/bird';
-import { type BirdFormInput, createBirdFormSchema, getBirdFormInput } from '../models/birdForm';
-import { pickBirdPhoto } from '../services/birdPhoto';
-import { saveBirdProfile } from '../services/birds';
+import type { PhotoSource } from '../../device/photoPicker';
+import type { Bird } from '../../models/bird';
+import { type BirdFormInput, createBirdFormSchema, getBirdFormInput } from '../../models/birdForm';
+import { pickBirdPhoto } from '../../services/birdPhoto';
+import { saveBirdProfile } from '../../services/birds';
+import { useAppContext } from '../useAppContext';
+import { useFormSubmit } from '../useFormSubmit';
+import { useWeightCodecs } from '../weights/useWeightCodecs';
 
 /** `bird` is null for a new bird. `draft` restores the contents of an interrupted form. */
 export function useBirdForm(bird: Bird | null, draft: BirdFormInput | undefined) {

@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
 import {
   getHealthNote,
   getLatestFeatherConditions,
   listLatestHealthNotes,
-} from '../database/healthNoteRepository';
+} from '../../database/healthNoteRepository';
+import { useAppContext } from '../useAppContext';
 
 export function useHealthNote(healthNoteId: string) {
   const { database } = useAppContext();

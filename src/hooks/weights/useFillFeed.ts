@@ -1,7 +1,8 @@
 import { useFormContext } from 'react-hook-form';
 
+import type { WeightLogFormInput } from '../../models/weightLogForm';
+
 import { useWeightCodecs } from './useWeightCodecs';
-import type { WeightLogFormInput } from '../models/weightLogForm';
 
 export type FeedInput = Pick<WeightLogFormInput, 'feedG' | 'foodType'>;
 

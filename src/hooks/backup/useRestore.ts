@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useAppContext } from './useAppContext';
-import { useProgressMutation } from './useProgressMutation';
-import type { PickedFile } from '../device/files';
-import { previewRestore, restoreBackup } from '../services/backup/restoreBackup';
-import { loadSettings } from '../stores/settingsStore';
+import type { PickedFile } from '../../device/files';
+import { previewRestore, restoreBackup } from '../../services/backup/restoreBackup';
+import { loadSettings } from '../../stores/settingsStore';
+import { useAppContext } from '../useAppContext';
+import { useProgressMutation } from '../useProgressMutation';
 
 /** The three steps of a restore: pick a file, preview it, merge it. */
 export function useRestore() {

@@ -1,6 +1,6 @@
-import { useFormatter } from './useFormatter';
-import { createWeightCodec } from '../models/quantityCodec';
-import type { WeightCodecs } from '../models/weightLogForm';
+import { createWeightCodec } from '../../models/quantityCodec';
+import type { WeightCodecs } from '../../models/weightLogForm';
+import { useFormatter } from '../useFormatter';
 
 export function useWeightCodecs(): WeightCodecs {
   const { weightUnit, scalarWeightUnit, locale } = useFormatter();
