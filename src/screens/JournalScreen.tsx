@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BirdFilter } from '../components/journal/BirdFilter';
-import { JournalEmptyState } from '../components/journal/JournalEmptyState';
 import { JournalList } from '../components/journal/JournalList';
 import { JournalToolbar } from '../components/journal/JournalToolbar';
 import { ErrorState } from '../components/ui/ErrorState';
@@ -32,13 +31,6 @@ export function JournalScreen() {
       );
     }
     if (birdsQuery.isPending || entriesQuery.isPending || !countsQuery.data) return <LoadingState />;
-    if (!hasBirds) {
-      return (
-        <TabScrollView>
-          <JournalEmptyState view={view} />
-        </TabScrollView>
-      );
-    }
     return <JournalList view={view} birds={birds} counts={countsQuery.data} query={entriesQuery} />;
   }
 
