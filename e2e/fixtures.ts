@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { emulateSafeArea } from './emulatePhone';
+
 /** The page's clock starts at this time and then runs. */
 export const BROWSER_NOW = Date.parse('2027-01-14T16:30:00Z');
 
@@ -18,6 +20,7 @@ export const test = baseTest.extend<{ pageGuard: void }>({
         },
       );
       await page.clock.setSystemTime(BROWSER_NOW);
+      await emulateSafeArea(page);
       await runTest();
       expect(externalUrls).toEqual([]);
       expect(pageErrors).toEqual([]);

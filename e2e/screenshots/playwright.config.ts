@@ -15,10 +15,13 @@ export default defineConfig({
   reporter: 'list',
   use: { ...browserOptions, deviceScaleFactor: 2 },
   webServer: previewServer,
-  projects: (['dark', 'light'] as const).flatMap((colorScheme) =>
-    VIEWPORTS.map((viewport) => ({
-      name: `${colorScheme}-${viewport.width}`,
-      use: { colorScheme, viewport },
-    })),
-  ),
+  projects: [
+    ...(['dark', 'light'] as const).flatMap((colorScheme) =>
+      VIEWPORTS.map((viewport) => ({
+        name: `${colorScheme}-${viewport.width}`,
+        use: { colorScheme, viewport },
+      })),
+    ),
+    { name: 'large-text-390', use: { colorScheme: 'light' }, metadata: { fontScale: 2 } },
+  ],
 });

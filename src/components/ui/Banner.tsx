@@ -21,7 +21,7 @@ interface BannerProps {
   title: string;
   message?: string;
   onDismiss?: () => void;
-  /** Buttons. */
+  /** Actions, each a Chip with `isEmphasized`. */
   children?: ReactNode;
 }
 

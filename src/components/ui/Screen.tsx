@@ -39,7 +39,7 @@ export function Screen({ footer, isFooterRaised, children, ...headerProps }: Scr
             style={[
               styles.footer,
               isFooterRaised && styles.raisedFooter,
-              { paddingBottom: spacing.md + bottom },
+              { paddingBottom: spacing.ms + bottom },
             ]}
           >
             {footer}
@@ -56,7 +56,7 @@ const useStyles = createStyleHook((palette) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.ms,
     backgroundColor: palette.background,
   },
   raisedFooter: {
