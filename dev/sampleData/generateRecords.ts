@@ -1,3 +1,4 @@
+import { getDayOfYear } from 'date-fns/getDayOfYear';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
@@ -13,6 +14,7 @@ import type { SampleBird } from './sampleBirds';
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const CONDITIONING_DAY_COUNT = 30;
+const MOLT_PEAK_DAY_OF_YEAR = 175;
 const ROUTE_STEP_M = 25;
 const ROUTE_STEP_MS = 30_000;
 
@@ -49,7 +51,13 @@ export function generateBird(sample: SampleBird, id: string, createdAt: number):
   };
 }
 
-/** Simulates a bird that starts heavy and is fed towards the middle of its band. */
+/** A bird is fed up from May to July for the molt, and brought down again from August. */
+function getMoltGainFraction(timestamp: number): number {
+  const daysFromPeak = Math.abs(getDayOfYear(timestamp) - MOLT_PEAK_DAY_OF_YEAR);
+  return Math.min(0.12, Math.max(0, 0.003 * (85 - daysFromPeak)));
+}
+
+/** Simulates a bird that starts heavy and, outside the molt, is fed towards the middle of its band. */
 export function generateWeightLogs(
   sample: SampleBird,
   birdId: string,
@@ -68,7 +76,8 @@ export function generateWeightLogs(
   let weightG = midBandG * 1.08;
   return times.map((loggedAt, index): WeightLog => {
     if (index === times.length - 1) weightG += sample.lastWeightOffsetG;
-    const targetG = midBandG * (1 + 0.08 * Math.max(0, 1 - index / CONDITIONING_DAY_COUNT));
+    const conditioningFraction = 0.08 * Math.max(0, 1 - index / CONDITIONING_DAY_COUNT);
+    const targetG = midBandG * (1 + Math.max(conditioningFraction, getMoltGainFraction(loggedAt)));
     const feedG = Math.max(
       5,
       Math.round(dailyLossG + (targetG - weightG) / 3 + (random.getGaussian() * bandWidthG) / 5),

@@ -25,3 +25,9 @@ export const textVariants = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** As on both platforms, large text grows less than body text, which doubles. */
+export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === 'display') return COMPACT_FONT_SCALE;
+  return textVariants[variant].fontSize > textVariants.body.fontSize ? 1.6 : 2;
+}

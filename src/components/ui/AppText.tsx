@@ -2,7 +2,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/palettes';
 import { usePalette } from '../../theme/themeContext';
-import { COMPACT_FONT_SCALE, type TextVariant, textVariants } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE, getMaxFontScale, type TextVariant, textVariants } from '../../theme/tokens';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,7 +23,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={isCompact || variant === 'display' ? COMPACT_FONT_SCALE : 2}
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : getMaxFontScale(variant)}
       {...props}
       style={[
         styles.text,

@@ -12,7 +12,7 @@ export function Badge({ icon, label, color }: { icon: IconName; label: string; c
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       <Icon name={icon} size={14} color={color} />
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} isCompact>
         {label}
       </AppText>
     </View>

@@ -41,7 +41,7 @@ export function Chip({
     >
       <View style={[styles.pill, isFilled && styles.filled]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="label" color={color} numberOfLines={1}>
+        <AppText variant="label" color={color} numberOfLines={1} isCompact>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

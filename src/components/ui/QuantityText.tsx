@@ -15,15 +15,16 @@ export function QuantityText({
   parts,
   variant = 'largeTitle',
   unitVariant = 'detail',
+  isCompact = variant === 'display',
   ...props
 }: QuantityTextProps) {
   return (
-    <AppText variant={variant} {...props}>
+    <AppText variant={variant} isCompact={isCompact} {...props}>
       {parts.map(({ value, unit }, index) => (
         <Fragment key={unit}>
           {value}
           {unit !== '' && (
-            <AppText variant={unitVariant} color="textSecondary" style={UNIT_STYLE}>
+            <AppText variant={unitVariant} color="textSecondary" isCompact={isCompact} style={UNIT_STYLE}>
               {index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}
             </AppText>
           )}

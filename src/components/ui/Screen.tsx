@@ -11,7 +11,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 interface ScreenProps extends ScreenHeaderProps {
   /** Pinned at the bottom, above the keyboard and the inset. */
   footer?: ReactNode;
-  /** Sets the footer on a card surface, for a keypad or a control panel. */
+  /** Sets the footer on a card surface, for a keypad or a control panel. It does not follow the keyboard. */
   isFooterRaised?: boolean;
   children: ReactNode;
 }
@@ -33,7 +33,7 @@ export function Screen({ footer, isFooterRaised, children, ...headerProps }: Scr
         {children}
       </KeyboardAwareScrollView>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+        <KeyboardStickyView enabled={!isFooterRaised} offset={{ opened: bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
