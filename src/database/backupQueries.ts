@@ -93,6 +93,11 @@ export async function getStoredVersions(
   return new Map(versions.map((version) => [version.id, version]));
 }
 
+/** Leaves `updatedAt` as it is: a restored photo is not an edit of the bird. */
+export async function updatePhotoUri(executor: SqlExecutor, { id, photoUri }: Bird): Promise<void> {
+  await executor.run('UPDATE birds SET photoUri = ? WHERE id = ?', [photoUri, id]);
+}
+
 export async function deleteRoutes(executor: SqlExecutor, flightIds: readonly string[]): Promise<void> {
   await executor.run('DELETE FROM routePoints WHERE flightId IN (SELECT value FROM json_each(?))', [
     JSON.stringify(flightIds),

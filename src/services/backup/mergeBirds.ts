@@ -1,3 +1,4 @@
+import { updatePhotoUri } from '../../database/backupQueries';
 import { saveBird } from '../../database/birdRepository';
 import type { SqlExecutor } from '../../database/connection';
 import type { PhotoStore } from '../../device/photoStore';
@@ -67,7 +68,8 @@ export async function mergeBirds(merge: BirdMerge): Promise<Map<string, BirdChan
     const profile = getRecordChange(bird, stored);
     const { photoUri, isPhotoRestored } = await mergePhoto(merge, bird, stored);
     const mergedBird = { ...(stored && profile === 'unchanged' ? stored : bird), photoUri };
-    if (profile !== 'unchanged' || isPhotoRestored) await saveBird(merge.transaction, mergedBird);
+    if (profile !== 'unchanged') await saveBird(merge.transaction, mergedBird);
+    else if (isPhotoRestored) await updatePhotoUri(merge.transaction, mergedBird);
 
     changesByBirdId.set(bird.id, {
       bird: mergedBird,
