@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 
 import { createMemoryFile } from '../dev/fakes/fakeFiles';
@@ -65,6 +67,11 @@ export function editZip(bytes: Uint8Array, editEntries: (entries: Unzipped) => v
   const entries = unzipSync(bytes);
   editEntries(entries);
   return zipSync(entries);
+}
+
+/** Reads backup-v1.zip as another tool zipped it again. */
+export function readRepackedFixture(fileName: string): Uint8Array {
+  return Uint8Array.from(readFileSync(`test/fixtures/repacked/${fileName}`));
 }
 
 /** Replaces top-level fields of a JSON document; `undefined` removes one. */

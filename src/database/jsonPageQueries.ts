@@ -41,13 +41,16 @@ export async function forEachJsonPage(
   tableName: RecordTableName,
   handlePage: (page: JsonPage, pageIndex: number) => Promise<void>,
 ): Promise<void> {
+  // A rowid range is faster than a subquery with LIMIT, which copies every row.
   const sql = `
     SELECT group_concat(${await createObjectExpression(executor, tableName)}, ',\n') AS json,
-           count(*) AS rowCount, max(sourceRowId) AS lastRowId
-    FROM (SELECT rowid AS sourceRowId, * FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROW_COUNT})`;
+           count(*) AS rowCount, max(rowid) AS lastRowId
+    FROM ${tableName} WHERE rowid > ? AND rowid <= coalesce(
+      (SELECT rowid FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT 1 OFFSET ${PAGE_ROW_COUNT - 1}),
+      (SELECT max(rowid) FROM ${tableName}))`;
   let lastRowId = 0;
   for (let pageIndex = 0; ; pageIndex += 1) {
-    const page = await executor.getFirst<JsonPage & { lastRowId: number }>(sql, [lastRowId]);
+    const page = await executor.getFirst<JsonPage & { lastRowId: number }>(sql, [lastRowId, lastRowId]);
     if (page === null || page.rowCount === 0) return;
     await handlePage(page, pageIndex);
     lastRowId = page.lastRowId;

@@ -18,6 +18,7 @@ const CHUNK_BYTES = 256 * 1024;
 const PREFIX_BYTES = 1024;
 
 const tableIndexesSchema = z.object(mapRecordTables(() => z.tuple([z.int()])));
+const manifestSchema = z.object({ pageCounts: z.object({}) });
 
 export function hasJsonObjectPrefix(reader: FileReader): boolean {
   return /^\s*\{\s*("|$)/.test(new TextDecoder().decode(reader.readBytes(0, PREFIX_BYTES)));
@@ -60,6 +61,8 @@ export async function openJsonSource(
   const arrays = await scanArrays(reader, onChunk);
   const outline = parseOutline(reader, arrays);
   const header = parseHeader(outline);
+  // The iOS Files app unzips a ZIP when it is tapped, which leaves manifest.json to be picked.
+  if (manifestSchema.safeParse(outline).success) throw createRefusal('manifest', 'JSON has pageCounts');
   const tableIndexes = tableIndexesSchema.safeParse(outline).data;
   if (tableIndexes === undefined) throw createRefusal('corrupted', 'JSON lacks an array for every table');
 

@@ -16,10 +16,19 @@ const END_RECORD_BYTES = 22;
 const MAX_COMMENT_BYTES = 0xffff;
 const DIRECTORY_HEADER_BYTES = 46;
 const LOCAL_HEADER_BYTES = 30;
+const ENCRYPTED_FLAG = 1;
+
+const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
+const ZIP64_LOCATOR_BYTES = 20;
+const ZIP64_END_RECORD_BYTES = 56;
+const ZIP64_EXTRA_FIELD_ID = 1;
+/** A 32-bit field with this value has its real value in the ZIP64 extra field. */
+const ZIP64_MARKER = 0xffffffff;
 
 export interface ZipEntry {
   name: string;
   method: number;
+  isEncrypted: boolean;
   crc: number;
   dataOffset: number;
   compressedBytes: number;
@@ -42,16 +51,44 @@ function readView(reader: FileReader, offset: number, length: number): DataView 
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
-function readEndRecord(reader: FileReader): { entryCount: number; directoryOffset: number } {
+function getUint64(view: DataView, offset: number): number {
+  return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
+}
+
+function findEndRecord(reader: FileReader): number {
   const tailBytes = Math.min(reader.sizeBytes, END_RECORD_BYTES + MAX_COMMENT_BYTES);
-  const tail = readView(reader, reader.sizeBytes - tailBytes, tailBytes);
+  const tailOffset = reader.sizeBytes - tailBytes;
+  const tail = readView(reader, tailOffset, tailBytes);
   for (let offset = tailBytes - END_RECORD_BYTES; offset >= 0; offset -= 1) {
-    if (tail.getUint32(offset, true) === END_RECORD_SIGNATURE) {
-      const entryCount = tail.getUint16(offset + 10, true);
-      return { entryCount, directoryOffset: tail.getUint32(offset + 16, true) };
-    }
+    if (tail.getUint32(offset, true) === END_RECORD_SIGNATURE) return tailOffset + offset;
   }
   throw createRefusal('truncated', 'ZIP has no end of central directory record');
+}
+
+/** Some tools write ZIP64 records whatever the size of the archive. */
+function readEndRecord(reader: FileReader): { entryCount: number; directoryOffset: number } {
+  const endOffset = findEndRecord(reader);
+  const locator = readView(reader, Math.max(0, endOffset - ZIP64_LOCATOR_BYTES), ZIP64_LOCATOR_BYTES);
+  if (locator.getUint32(0, true) === ZIP64_LOCATOR_SIGNATURE) {
+    const record = readView(reader, getUint64(locator, 8), ZIP64_END_RECORD_BYTES);
+    return { entryCount: getUint64(record, 32), directoryOffset: getUint64(record, 48) };
+  }
+  const record = readView(reader, endOffset, END_RECORD_BYTES);
+  return { entryCount: record.getUint16(10, true), directoryOffset: record.getUint32(16, true) };
+}
+
+/** Returns the values of the ZIP64 field among an entry's extra fields. */
+function listZip64Values(extraFields: DataView): number[] {
+  const values: number[] = [];
+  for (let start = 0; start + 4 <= extraFields.byteLength;) {
+    const end = Math.min(extraFields.byteLength, start + 4 + extraFields.getUint16(start + 2, true));
+    if (extraFields.getUint16(start, true) === ZIP64_EXTRA_FIELD_ID) {
+      for (let offset = start + 4; offset + 8 <= end; offset += 8)
+        values.push(getUint64(extraFields, offset));
+    }
+    start = end;
+  }
+  return values;
 }
 
 /** No CRC covers an entry's name, so the local copy of the name is compared with the directory's. */
@@ -65,24 +102,47 @@ function getDataOffset(reader: FileReader, localHeaderOffset: number, name: stri
   return nameOffset + nameBytes + header.getUint16(28, true);
 }
 
+function readDirectoryEntry(reader: FileReader, offset: number): { entry: ZipEntry; nextOffset: number } {
+  const header = readView(reader, offset, DIRECTORY_HEADER_BYTES);
+  const nameOffset = offset + DIRECTORY_HEADER_BYTES;
+  const nameBytes = header.getUint16(28, true);
+  const extraBytes = header.getUint16(30, true);
+  const name = new TextDecoder().decode(readRange(reader, nameOffset, nameBytes));
+  const zip64Values = listZip64Values(readView(reader, nameOffset + nameBytes, extraBytes));
+
+  function getWideField(fieldOffset: number): number {
+    const value = header.getUint32(fieldOffset, true);
+    return value === ZIP64_MARKER ? (zip64Values.shift() ?? value) : value;
+  }
+  // In the order of the ZIP64 extra field.
+  const sizeBytes = getWideField(24);
+  const compressedBytes = getWideField(20);
+  const localHeaderOffset = getWideField(42);
+
+  return {
+    entry: {
+      // Windows PowerShell separates directories with backslashes.
+      name: name.replace(/\\/g, '/'),
+      method: header.getUint16(10, true),
+      isEncrypted: (header.getUint16(8, true) & ENCRYPTED_FLAG) !== 0,
+      crc: header.getInt32(16, true),
+      compressedBytes,
+      sizeBytes,
+      dataOffset: getDataOffset(reader, localHeaderOffset, name),
+    },
+    nextOffset: nameOffset + nameBytes + extraBytes + header.getUint16(32, true),
+  };
+}
+
+/** Returns the entries by name. */
 export function readDirectory(reader: FileReader): Map<string, ZipEntry> {
   const { entryCount, directoryOffset } = readEndRecord(reader);
   const entries = new Map<string, ZipEntry>();
   let offset = directoryOffset;
   for (let index = 0; index < entryCount; index += 1) {
-    const header = readView(reader, offset, DIRECTORY_HEADER_BYTES);
-    const nameBytes = header.getUint16(28, true);
-    const name = new TextDecoder().decode(readRange(reader, offset + DIRECTORY_HEADER_BYTES, nameBytes));
-    entries.set(name, {
-      name,
-      method: header.getUint16(10, true),
-      crc: header.getInt32(16, true),
-      compressedBytes: header.getUint32(20, true),
-      sizeBytes: header.getUint32(24, true),
-      dataOffset: getDataOffset(reader, header.getUint32(42, true), name),
-    });
-    const extraAndCommentBytes = header.getUint16(30, true) + header.getUint16(32, true);
-    offset += DIRECTORY_HEADER_BYTES + nameBytes + extraAndCommentBytes;
+    const { entry, nextOffset } = readDirectoryEntry(reader, offset);
+    entries.set(entry.name, entry);
+    offset = nextOffset;
   }
   return entries;
 }
@@ -96,19 +156,16 @@ function inflateEntry({ name, sizeBytes }: ZipEntry, data: Uint8Array): Uint8Arr
   }
 }
 
-function readEntryBytes(reader: FileReader, entry: ZipEntry): Uint8Array {
+export function readEntryBytes(reader: FileReader, entry: ZipEntry): Uint8Array {
+  if (entry.isEncrypted || !Object.values(ZIP_METHODS).includes(entry.method)) {
+    throw createRefusal(
+      'unsupported',
+      `${entry.name} is encrypted or has unsupported method ${entry.method}`,
+    );
+  }
   assertSizeWithin(Math.max(entry.sizeBytes, entry.compressedBytes), MAX_PART_BYTES);
   const data = readRange(reader, entry.dataOffset, entry.compressedBytes);
   const bytes = entry.method === ZIP_METHODS.stored ? data : inflateEntry(entry, data);
   if (computeCrc32(bytes) !== entry.crc) throw createRefusal('corrupted', `CRC mismatch in ${entry.name}`);
   return bytes;
-}
-
-/** Returns a function that reads and verifies one entry, or returns null when there is none of that name. */
-export function createZipReader(reader: FileReader): (name: string) => Uint8Array | null {
-  const entries = readDirectory(reader);
-  return (name) => {
-    const entry = entries.get(name);
-    return entry === undefined ? null : readEntryBytes(reader, entry);
-  };
 }

@@ -1,6 +1,5 @@
-import { Zip, ZipDeflate } from 'fflate';
-
 import type { FileWriter } from '../../device/files';
+import { createZipWriter } from '../backup/zipWriter';
 import { forEachPage } from '../import/forEachPage';
 
 import type { CellType, CellValue, ColumnFormat } from './exportColumns';
@@ -35,22 +34,9 @@ function convertToCellNumber(value: number, type: CellType): number {
  * write-excel-file builds a workbook in one call, which blocks the screen for seconds at 20,000 rows.
  */
 export function createXlsxWriter(writer: FileWriter) {
-  const encoder = new TextEncoder();
   const sheetNames: string[] = [];
   const stringIndexes = new Map<string, number>();
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    writer.writeBytes(bytes);
-  });
-
-  function openPart(path: string) {
-    const part = new ZipDeflate(path, { level: 1 });
-    zip.add(part);
-    return {
-      write: (xml: string) => part.push(encoder.encode(xml)),
-      end: (xml: string) => part.push(encoder.encode(xml), true),
-    };
-  }
+  const zip = createZipWriter(writer.writeBytes);
 
   function formatCell(value: CellValue, type: CellType, styleIndex: number, address: string): string {
     if (value === null) return '';
@@ -67,7 +53,7 @@ export function createXlsxWriter(writer: FileWriter) {
     columns: readonly ColumnFormat[],
     writeContent: (writeRows: (rows: CellValue[][]) => void) => Promise<void> | void,
   ): Promise<void> {
-    const part = openPart(getSheetPath(sheetNames.length));
+    const part = zip.openText(getSheetPath(sheetNames.length));
     sheetNames.push(name);
     let rowNumber = 0;
 
@@ -86,7 +72,7 @@ export function createXlsxWriter(writer: FileWriter) {
   }
 
   async function writeSharedStrings(): Promise<void> {
-    const part = openPart(SHARED_STRINGS_PATH);
+    const part = zip.openText(SHARED_STRINGS_PATH);
     part.write(SHARED_STRINGS_START);
     await forEachPage(Array.from(stringIndexes.keys()), (page) =>
       part.write(page.map(formatSharedString).join('')),
@@ -96,8 +82,8 @@ export function createXlsxWriter(writer: FileWriter) {
 
   async function finishWorkbook(): Promise<void> {
     await writeSharedStrings();
-    for (const [path, xml] of Object.entries(createPackageParts(sheetNames))) openPart(path).end(xml);
-    zip.end();
+    for (const [path, xml] of Object.entries(createPackageParts(sheetNames))) zip.addText(path, xml);
+    zip.finish();
   }
 
   return { writeSheet, finishWorkbook };

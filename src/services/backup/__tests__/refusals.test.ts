@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createMemoryFile } from '../../../../dev/fakes/fakeFiles';
 import {
@@ -9,6 +9,7 @@ import {
   createTestPhone,
   editJson,
   editZip,
+  readRepackedFixture,
 } from '../../../../test/backups';
 import { buildBird, buildFlight, buildWeightLog } from '../../../../test/records';
 import { UserFacingError } from '../../../models/errors';
@@ -70,6 +71,10 @@ it.each<[keyof typeof REFUSAL_MESSAGES, string, () => Uint8Array]>([
   ['foreign', 'a JSON array', () => strToU8('[1,2]')],
   ['foreign', 'a ZIP with no manifest', () => zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') })],
   ['foreign', 'a ZIP with another manifest', () => zipSync({ 'manifest.json': strToU8('{"name":"x"}') })],
+  ['manifest', 'the manifest of an unzipped backup', () => unzipSync(zip)['manifest.json']!],
+  ['ambiguous', 'a ZIP of two unzipped backups', () => zipSync({ a: unzipSync(zip), b: unzipSync(zip) })],
+  ['unsupported', 'a ZIP with a password', () => readRepackedFixture('password.zip')],
+  ['unsupported', 'a ZIP compressed with bzip2', () => readRepackedFixture('bzip2.zip')],
   ['newer', 'a newer ZIP', () => editManifest({ schemaVersion: 99, settings: undefined })],
   ['newer', 'a newer export', () => editJson(json, { schemaVersion: 99, ...NO_TABLES })],
   ['truncated', 'half of a ZIP', () => zip.slice(0, zip.length / 2)],
