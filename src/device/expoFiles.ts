@@ -4,12 +4,26 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileReader, Files } from './files';
 
 const EXPORT_DIRECTORY = 'exports';
+const PICKER_DIRECTORY = 'DocumentPicker';
+
+/** On Android, the receiving app may still be reading an export after the share sheet has closed. */
+const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 /** The app's exports, then the directories that the Expo modules write to. */
-const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
+const CACHE_DIRECTORIES = [EXPORT_DIRECTORY, PICKER_DIRECTORY, 'ImagePicker', 'ImageManipulator', 'Print'];
 
-/** Returns the cache location of an export, and creates its directory. */
-export function getExportFile(name: string): File {
+function deleteCachedFiles(directoryName: string, isUnused: (file: File) => boolean): void {
+  const directory = new Directory(Paths.cache, directoryName);
+  if (!directory.exists) return;
+  for (const entry of directory.list()) {
+    if (entry instanceof File && isUnused(entry)) entry.delete();
+  }
+}
+
+/** Returns the cache location of a new export. Creates its directory, and deletes expired exports there. */
+export function prepareExportFile(name: string): File {
+  const cutoff = Date.now() - EXPORT_RETENTION_MS;
+  deleteCachedFiles(EXPORT_DIRECTORY, ({ lastModified }) => lastModified !== null && lastModified < cutoff);
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
   directory.create({ idempotent: true });
   return new File(directory, name);
@@ -32,18 +46,21 @@ export const expoFiles: Files = {
   async pickFile() {
     // No type filter: file providers report CSV and GPX under many MIME types.
     const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
-    return asset ? { name: asset.name, open: () => openFileReader(asset.uri) } : null;
+    if (asset === undefined) return null;
+    const copyName = new File(asset.uri).name;
+    deleteCachedFiles(PICKER_DIRECTORY, ({ name }) => name !== copyName);
+    return { name: asset.name, open: () => openFileReader(asset.uri) };
   },
 
   createExportFile(name) {
-    const partialFile = getExportFile(`${name}.partial`);
+    const file = prepareExportFile(name);
+    const partialFile = new File(file.parentDirectory, `${name}.partial`);
     partialFile.create({ overwrite: true });
     const handle = partialFile.open(FileMode.WriteOnly);
     return {
       writeBytes: (bytes) => handle.writeBytes(bytes),
       async commit() {
         handle.close();
-        const file = getExportFile(name);
         await partialFile.move(file, { overwrite: true });
         return { name, uri: file.uri };
       },

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 
-import { getExportFile } from './expoFiles';
+import { prepareExportFile } from './expoFiles';
 import type { Printer } from './printer';
 
 export const expoPrinter: Printer = {
@@ -15,7 +15,7 @@ export const expoPrinter: Printer = {
       textZoom: 100,
     });
     // expo-print names the file with a UUID, which the share sheet would show.
-    const file = getExportFile(fileName);
+    const file = prepareExportFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     return { name: fileName, uri: file.uri };
   },

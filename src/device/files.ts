@@ -26,9 +26,9 @@ export interface FileWriter {
 }
 
 export interface Files {
-  /** Resolves to null when the user cancels. */
+  /** Resolves to null when the user cancels. Otherwise, files picked earlier can no longer be opened. */
   pickFile(): Promise<PickedFile | null>;
-  /** Creates a file in the cache directory. `name` has no path separator. */
+  /** Creates a file that stays in the cache directory for at least a day. `name` has no path separator. */
   createExportFile(name: string): FileWriter;
   /** Deletes every export, and every copy that a picker or the printer left. */
   clearCache(): Promise<void>;

@@ -8,8 +8,14 @@ import { Sheet } from '../ui/Sheet';
 
 import { SnapshotSheet } from './SnapshotSheet';
 
+interface BackupSheetProps {
+  onClose: () => void;
+  /** Called with the sheet still open. Defaults to closing it with a toast. */
+  onConfirmed?: () => void;
+}
+
 /** The share sheet cannot tell a save from a cancel, so this asks once it has closed. */
-export function BackupSheet({ onClose }: { onClose: () => void }) {
+export function BackupSheet({ onClose, onConfirmed }: BackupSheetProps) {
   const { creation, repeatedShare, confirmation } = useBackupFlow();
   const file = creation.data;
 
@@ -38,7 +44,7 @@ export function BackupSheet({ onClose }: { onClose: () => void }) {
         <>
           <Button
             label="Yes, it is saved"
-            onPress={() => confirmation.mutate(file, { onSuccess: reportConfirmation })}
+            onPress={() => confirmation.mutate(file, { onSuccess: onConfirmed ?? reportConfirmation })}
           />
           <Button
             variant="text"

@@ -25,7 +25,8 @@ function StatusBadge({ changes }: { changes: BirdChanges }) {
 }
 
 function ChangeLine({ verb, parts }: { verb: string; parts: readonly (string | false)[] }) {
-  const text = parts.filter(Boolean).join(', ');
+  // Non-breaking spaces, so that a line wraps only between parts.
+  const text = parts.flatMap((part) => (part ? part.replace(/ /g, '\u00A0') : [])).join(', ');
   return text === '' ? null : (
     <AppText variant="detail">
       <AppText variant="label">{verb}</AppText> {text}

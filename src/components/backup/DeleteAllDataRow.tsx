@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { countRows } from '../../database/backupQueries';
+import type { DialogRequest } from '../../device/dialogs';
 import { useLastBackupText } from '../../hooks/backup/useBackup';
 import { useDeleteAllData } from '../../hooks/backup/useDeleteAllData';
 import { useAppContext } from '../../hooks/useAppContext';
@@ -21,23 +22,25 @@ export function DeleteAllDataRow() {
   const deletion = useDeleteAllData();
   const [isBackupSheetOpen, setIsBackupSheetOpen] = useState(false);
 
-  async function confirmDeletion() {
+  async function buildDialog(isBackedUp: boolean): Promise<DialogRequest<string>> {
+    const title = 'Delete all data?';
     const rowCounts = await countRows(database);
+    if (rowCounts.birds === 0) {
+      const message = 'There are no birds. This resets your settings and reminders.';
+      return { title, message, actions: [DELETE_ACTION] };
+    }
     const birdsText = formatCount(rowCounts.birds, 'bird');
     const entriesText = formatCount(sumEntryCounts(rowCounts), 'entry', 'entries');
-    const choice = await dialogs.showDialog({
-      title: 'Delete all data?',
-      ...(rowCounts.birds === 0
-        ? {
-            message: 'There are no birds. This resets your settings and reminders.',
-            actions: [DELETE_ACTION],
-          }
-        : {
-            message: `This deletes ${birdsText} and ${entriesText}, with every route, photo and setting. It cannot be undone.\n\n${lastBackupText}.`,
-            actions: [BACKUP_ACTION, DELETE_ACTION],
-          }),
-    });
-    if (choice === BACKUP_ACTION.value) setIsBackupSheetOpen(true);
+    const warning = `This deletes ${birdsText} and ${entriesText}, with every route, photo and setting. It cannot be undone.`;
+    return isBackedUp
+      ? { title, message: `${warning}\n\nYou have just saved a backup.`, actions: [DELETE_ACTION] }
+      : { title, message: `${warning}\n\n${lastBackupText}.`, actions: [BACKUP_ACTION, DELETE_ACTION] };
+  }
+
+  async function confirmDeletion({ isBackedUp }: { isBackedUp: boolean }) {
+    const choice = await buildDialog(isBackedUp).then(dialogs.showDialog).catch(showErrorToast);
+    // The sheet closes only now, because iOS cannot present an alert while a Modal is closing.
+    setIsBackupSheetOpen(choice === BACKUP_ACTION.value);
     if (choice === DELETE_ACTION.value) deletion.mutate();
   }
 
@@ -49,9 +52,14 @@ export function DeleteAllDataRow() {
         subtitle={deletion.isPending ? 'Deleting…' : 'Birds, entries, settings'}
         isDestructive
         disabled={deletion.isPending}
-        onPress={() => confirmDeletion().catch(showErrorToast)}
+        onPress={() => confirmDeletion({ isBackedUp: false })}
       />
-      {isBackupSheetOpen && <BackupSheet onClose={() => setIsBackupSheetOpen(false)} />}
+      {isBackupSheetOpen && (
+        <BackupSheet
+          onClose={() => setIsBackupSheetOpen(false)}
+          onConfirmed={() => confirmDeletion({ isBackedUp: true })}
+        />
+      )}
     </>
   );
 }

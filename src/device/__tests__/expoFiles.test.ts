@@ -22,6 +22,12 @@ async function exportBytes(name: string, ...chunks: number[][]) {
   return new File((await writer.commit()).uri);
 }
 
+function pickCopy({ uri }: File) {
+  const assets = [{ name: 'backup.zip', uri, lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  return expoFiles.pickFile();
+}
+
 afterEach(() => expoFiles.clearCache());
 
 describe('pickFile', () => {
@@ -31,14 +37,24 @@ describe('pickFile', () => {
   });
 
   it('reads ranges of the picked file in any order, up to its end', async () => {
-    const { uri } = createCacheFile('DocumentPicker/copy.zip', Uint8Array.of(0, 1, 2, 3, 4));
-    const assets = [{ name: 'backup.zip', uri, lastModified: 0 }];
-    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
-
-    const reader = (await expoFiles.pickFile())!.open();
+    const copy = createCacheFile('DocumentPicker/copy.zip', Uint8Array.of(0, 1, 2, 3, 4));
+    const reader = (await pickCopy(copy))!.open();
     expect(reader.sizeBytes).toBe(5);
     expect([...reader.readBytes(3, 10)]).toEqual([3, 4]);
     expect([...reader.readBytes(1, 2)]).toEqual([1, 2]);
+  });
+
+  it('deletes the copy of an earlier pick', async () => {
+    const earlierCopy = createCacheFile('DocumentPicker/earlier.zip', 'earlier');
+    await pickCopy(createCacheFile('DocumentPicker/copy.zip', 'copy'));
+    expect(earlierCopy.exists).toBe(false);
+  });
+
+  it('keeps the copy of an earlier pick when the picker is cancelled', async () => {
+    const earlierCopy = createCacheFile('DocumentPicker/earlier.zip', 'earlier');
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+    await expoFiles.pickFile();
+    expect(earlierCopy.exists).toBe(true);
   });
 });
 
@@ -50,6 +66,16 @@ describe('createExportFile', () => {
   it('replaces a longer export of the same name', async () => {
     await exportBytes('a.zip', [1, 2, 3]);
     expect([...(await (await exportBytes('a.zip', [4])).bytes())]).toEqual([4]);
+  });
+
+  it.each([
+    [true, 23],
+    [false, 25],
+  ])('leaves `exists` %s on an export that is %i hours old', async (exists, ageHours) => {
+    const earlierExport = await exportBytes('a.zip', [1]);
+    jest.spyOn(Date, 'now').mockReturnValueOnce(earlierExport.lastModified! + ageHours * 3_600_000);
+    await exportBytes('b.zip', [2]);
+    expect(earlierExport.exists).toBe(exists);
   });
 
   it('gives the file its name only at commit', async () => {

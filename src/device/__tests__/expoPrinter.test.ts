@@ -10,7 +10,9 @@ jest.mock('expo-file-system', () => ({
     move: (destination: { uri: string }, options: unknown) => mockMove(uri, destination.uri, options),
   })),
 }));
-jest.mock('../expoFiles', () => ({ getExportFile: (name: string) => ({ uri: `cache/exports/${name}` }) }));
+jest.mock('../expoFiles', () => ({
+  prepareExportFile: (name: string) => ({ uri: `cache/exports/${name}` }),
+}));
 
 const REQUEST = {
   html: '<p>Report</p>',

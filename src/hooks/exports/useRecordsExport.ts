@@ -1,17 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-
 import type { ExportedFile } from '../../device/files';
 import type { FileType } from '../../device/sharing';
 import type { Bird } from '../../models/bird';
+import type { ProgressListener } from '../../services/bulkJob';
 import { useAppContext } from '../useAppContext';
 import { useFormatter } from '../useFormatter';
+import { useProgressMutation } from '../useProgressMutation';
 
 /** Without `bird`, the export covers every bird. */
 export type ExportRequest = { format: 'workbook' | 'csv'; bird?: Bird } | { format: 'vetReport'; bird: Bird };
-export type ExportFormat = ExportRequest['format'];
 
-const FILE_TYPES: Record<ExportFormat, FileType> = {
+const FILE_TYPES: Record<ExportRequest['format'], FileType> = {
   vetReport: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
   workbook: {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -24,11 +22,10 @@ const FILE_TYPES: Record<ExportFormat, FileType> = {
 export function useRecordsExport(onShared?: () => void) {
   const context = useAppContext();
   const formatter = useFormatter();
-  const [progress, setProgress] = useState(0);
 
   // The exporters are imported on demand, so that their libraries are not evaluated at launch.
-  async function writeFile(request: ExportRequest): Promise<ExportedFile> {
-    const options = { units: formatter, bird: request.bird, onProgress: setProgress };
+  async function writeFile(request: ExportRequest, onProgress: ProgressListener): Promise<ExportedFile> {
+    const options = { units: formatter, bird: request.bird, onProgress };
     switch (request.format) {
       case 'workbook': {
         const { exportWorkbook } = await import('../../services/exports/exportWorkbook');
@@ -45,25 +42,20 @@ export function useRecordsExport(onShared?: () => void) {
     }
   }
 
-  const mutation = useMutation({
-    async mutationFn(request: ExportRequest) {
-      setProgress(0);
-      const file = await writeFile(request);
-      setProgress(1);
-      await context.sharing.shareFile(file, FILE_TYPES[request.format]);
-    },
-    onSuccess: onShared,
-    meta: { hasInlineError: true },
+  const mutation = useProgressMutation(async (request: ExportRequest, onProgress) => {
+    const file = await writeFile(request, onProgress);
+    onProgress(1);
+    await context.sharing.shareFile(file, FILE_TYPES[request.format]);
   });
 
   return {
-    startExport: mutation.mutate,
+    startExport: (request: ExportRequest) => mutation.mutate(request, { onSuccess: onShared }),
     /** True until the share sheet closes. */
     isPending: mutation.isPending,
-    isWriting: mutation.isPending && progress < 1,
+    isWriting: mutation.isPending && mutation.fraction < 1,
     /** The running export, or the last one. */
     request: mutation.variables,
-    progress,
+    progress: mutation.fraction,
     error: mutation.error,
     dismissError: mutation.reset,
   };

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 
 import { hasEntryUpdatedBetween } from '../../database/backupQueries';
@@ -28,9 +29,13 @@ export function dismissBackupPrompt(executor: SqlExecutor, now: number): Promise
 /** True when an entry was saved at least BACKUP_PROMPT_DAYS ago and is in no confirmed backup. */
 export async function isBackupPromptDue(executor: SqlExecutor, now: number): Promise<boolean> {
   const cutoff = subDays(now, BACKUP_PROMPT_DAYS).getTime();
-  const lastBackupAt = (await getLastBackupAt(executor)) ?? Number.MIN_SAFE_INTEGER;
+  // A time this far ahead came from a wrong clock, and would hide the prompt until it had passed.
+  const latestValidTime = addDays(now, BACKUP_PROMPT_DAYS).getTime();
+  const getValidTime = (time: number | null) =>
+    time !== null && time <= latestValidTime ? time : Number.MIN_SAFE_INTEGER;
+
+  const lastBackupAt = getValidTime(await getLastBackupAt(executor));
   if (lastBackupAt >= cutoff) return false;
-  const dismissedAt = await getLocalState(executor, PROMPT_DISMISSAL_KEY);
-  if (dismissedAt !== null && dismissedAt > cutoff) return false;
+  if (getValidTime(await getLocalState(executor, PROMPT_DISMISSAL_KEY)) > cutoff) return false;
   return hasEntryUpdatedBetween(executor, lastBackupAt, cutoff);
 }

@@ -4,7 +4,7 @@ import { pressButton } from '../../../../test/actions';
 import { buildBird, buildWeightLog } from '../../../../test/records';
 import { renderApp, TEST_NOW } from '../../../../test/renderApp';
 
-const PROMPT_TITLE = 'Time for a backup';
+const PROMPT_TITLE = 'Back up now';
 
 function launchWithEntry(ageDays: number) {
   const updatedAt = TEST_NOW - ageDays * 86_400_000;
@@ -33,7 +33,7 @@ it('stays dismissed after a restart', async () => {
 
 it('goes away once a backup is confirmed', async () => {
   await launchWithEntry(30);
-  await pressButton('Back up now');
+  await pressButton(/^Back up now/);
   await pressButton('Create backup');
   await pressButton('Yes, it is saved');
   expect(screen.queryByText(PROMPT_TITLE)).toBeNull();

@@ -29,13 +29,38 @@ it('deletes nothing when cancelled', async () => {
   expect(await listBirds(database)).toHaveLength(1);
 });
 
-it('makes a backup first on request, and deletes nothing', async () => {
-  const { database, fakes } = await openConfirmation();
-  await pressDialogButton('Back up first');
-  await pressButton('Create backup');
-  await pressButton('Yes, it is saved');
-  expect(fakes.sharing.sharedFiles).toHaveLength(1);
-  expect(await listBirds(database)).toHaveLength(1);
+describe('Back up first', () => {
+  async function createBackupFirst() {
+    const app = await openConfirmation();
+    await pressDialogButton('Back up first');
+    await pressButton('Create backup');
+    return app;
+  }
+
+  it('shares a backup', async () => {
+    const { fakes } = await createBackupFirst();
+    expect(fakes.sharing.sharedFiles).toHaveLength(1);
+  });
+
+  it('asks again once the backup is confirmed, and then deletes', async () => {
+    const { database } = await createBackupFirst();
+    await pressButton('Yes, it is saved');
+    await pressDialogButton('Delete everything');
+    expect(await listBirds(database)).toEqual([]);
+  });
+
+  it('deletes nothing when the second question is cancelled', async () => {
+    const { database } = await createBackupFirst();
+    await pressButton('Yes, it is saved');
+    await pressDialogButton('Cancel');
+    expect(await listBirds(database)).toHaveLength(1);
+  });
+
+  it('does not ask again when the backup is not confirmed', async () => {
+    await createBackupFirst();
+    await pressButton('Close');
+    expect(screen.queryByText('Delete all data?')).toBeNull();
+  });
 });
 
 it('returns the Dashboard to its empty state', async () => {

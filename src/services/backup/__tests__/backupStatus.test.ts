@@ -50,3 +50,12 @@ it.each([
   await dismissBackupPrompt(database, getTimestampDaysAgo(dismissalAgeDays));
   expect(await isBackupPromptDue(database, NOW)).toBe(isDue);
 });
+
+it.each([
+  ['backup', confirmBackup],
+  ['dismissal', dismissBackupPrompt],
+])('ignores a %s dated by a clock that was a year ahead', async (_event, saveTime) => {
+  const database = await openDatabaseWithEntry(90);
+  await saveTime(database, getTimestampDaysAgo(-365));
+  expect(await isBackupPromptDue(database, NOW)).toBe(true);
+});
