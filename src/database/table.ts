@@ -51,11 +51,18 @@ export async function insertRows<Row extends Fields<Row>>(
   return changeCount;
 }
 
-/** INSERT OR REPLACE would delete the row and cascade to its children. */
+/**
+ * INSERT OR REPLACE would delete the row and cascade to its children. `updatedAt` always increases, so that
+ * an edit made after the clock moved back still wins a merge against the version that it replaced.
+ */
 export function createUpsertClause<Row>({ columns }: Table<Row>): string {
   const assignments = columns
     .filter((column) => column !== 'id')
-    .map((column) => `${column} = excluded.${column}`);
+    .map((column) =>
+      column === 'updatedAt'
+        ? 'updatedAt = max(excluded.updatedAt, updatedAt + 1)'
+        : `${column} = excluded.${column}`,
+    );
   return `ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`;
 }
 

@@ -7,6 +7,8 @@ declare module '@tanstack/react-query' {
     mutationMeta: {
       /** Set when the screen shows the mutation's error itself. */
       hasInlineError?: boolean;
+      /** Set when a failure changes nothing. No query then reloads, and fails, under an open form. */
+      isAtomic?: boolean;
     };
   }
 }
@@ -20,7 +22,9 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({
-      onSettled: () => void queryClient.invalidateQueries(),
+      onSettled(_data, error, _variables, _result, mutation) {
+        if (!(error && mutation.meta?.isAtomic)) void queryClient.invalidateQueries();
+      },
       onError(error, _variables, _result, mutation) {
         if (!mutation.meta?.hasInlineError) showErrorToast(error);
       },

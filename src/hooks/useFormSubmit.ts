@@ -24,7 +24,7 @@ export function useFormSubmit<Input extends FieldValues, Output, Result>({
 }: FormSubmitOptions<Input, Output, Result>) {
   const { system } = useAppContext();
   const allowLeave = useLeaveGuard(form.formState.isDirty);
-  const mutation = useMutation({ mutationFn: save, meta: { hasInlineError: true } });
+  const mutation = useMutation({ mutationFn: save, meta: { hasInlineError: true, isAtomic: true } });
   // A ref, because a second tap can arrive before the next render.
   const isLocked = useRef(false);
 

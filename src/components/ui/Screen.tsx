@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../theme/themeContext';
@@ -13,11 +17,13 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Sets the footer on a card surface, for a keypad or a control panel. It does not follow the keyboard. */
   isFooterRaised?: boolean;
+  /** Lets a form scroll to an error on a field that cannot take focus. */
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** A stack screen with a header and scrolling content. The navigator applies the top inset. */
-export function Screen({ footer, isFooterRaised, children, ...headerProps }: ScreenProps) {
+export function Screen({ footer, isFooterRaised, scrollViewRef, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -25,6 +31,7 @@ export function Screen({ footer, isFooterRaised, children, ...headerProps }: Scr
     <View style={styles.screen}>
       <ScreenHeader {...headerProps} />
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + spacing.lg}
         keyboardShouldPersistTaps="handled"
         style={styles.screen}

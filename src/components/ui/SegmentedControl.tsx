@@ -58,7 +58,12 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createStyleHook((palette) => ({
-  track: { flexDirection: 'row', borderRadius: radii.lg, backgroundColor: palette.surfaceRaised },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.lg,
+    backgroundColor: palette.surfaceRaised,
+  },
   touchTarget: {
     flexGrow: 1,
     flexShrink: 1,
@@ -66,6 +71,6 @@ const useStyles = createStyleHook((palette) => ({
     minWidth: MIN_TOUCH_SIZE,
     padding: spacing.xs,
   },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radii.md },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radii.md },
   selected: { backgroundColor: palette.accent },
 }));

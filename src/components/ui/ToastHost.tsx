@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -46,8 +47,19 @@ function ToastCard({ text1, text2, props, isVisible, hide }: ToastConfigParams<{
 
 const TOAST_CONFIG: ToastConfig = { app: (parameters) => <ToastCard {...parameters} /> };
 
+const SLIDE_MS = 180;
+
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced), []);
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : SLIDE_MS }}
+      topOffset={useSafeAreaInsets().top + spacing.sm}
+    />
+  );
 }
 
 const useStyles = createStyleHook((palette) => ({
