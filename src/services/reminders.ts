@@ -1,4 +1,4 @@
-import { getReminderIdentifier, parseTimeOfDay, REMINDER_KINDS, type ReminderKind } from '../models/reminder';
+import { getReminderIdentifier, parseTimeOfDay, type ReminderKind } from '../models/reminder';
 import type { Settings } from '../models/settings';
 
 import type { AppContext } from './dependencies';
@@ -10,18 +10,16 @@ const NOTIFICATION_TEXTS: Record<ReminderKind, { title: string; body: string }> 
 };
 
 /**
- * Schedules each reminder that is on in `settings` and cancels the others. An unchanged reminder is
+ * Schedules the reminder if it is on in `settings`, and cancels it otherwise. An unchanged reminder is
  * scheduled again too, since Android keeps its old instant after a time zone change.
  */
-export async function applyReminderSettings(
+export function applyReminderSetting(
   { notifications }: Pick<AppContext, 'notifications'>,
   settings: Settings,
+  kind: ReminderKind,
 ): Promise<void> {
-  function applyReminder(kind: ReminderKind): Promise<void> {
-    const identifier = getReminderIdentifier(kind);
-    if (!settings[`${kind}ReminderOn`]) return notifications.cancel(identifier);
-    const time = parseTimeOfDay(settings[`${kind}ReminderTime`]);
-    return notifications.scheduleDaily({ identifier, ...NOTIFICATION_TEXTS[kind], ...time });
-  }
-  await Promise.all(REMINDER_KINDS.map(applyReminder));
+  const identifier = getReminderIdentifier(kind);
+  if (!settings[`${kind}ReminderOn`]) return notifications.cancel(identifier);
+  const time = parseTimeOfDay(settings[`${kind}ReminderTime`]);
+  return notifications.scheduleDaily({ identifier, ...NOTIFICATION_TEXTS[kind], ...time });
 }

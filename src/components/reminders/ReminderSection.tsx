@@ -9,8 +9,8 @@ import { spacing } from '../../theme/tokens';
 import { showErrorToast } from '../../utils/toast';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 
@@ -56,8 +56,8 @@ export function ReminderSection() {
           message="Reminders stay off until you allow notifications for Tiercel in your device settings."
           onDismiss={dismissDenial}
         >
-          <Button
-            isCompact
+          <Chip
+            isEmphasized
             label="Open settings"
             onPress={() => system.openAppSettings().catch(showErrorToast)}
           />

@@ -2,15 +2,27 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { createSerialQueue } from '../../database/connection';
 import { getUserMessage } from '../../models/errors';
-import { listEnabledReminders } from '../../models/reminder';
+import { listEnabledReminders, REMINDER_KINDS, type ReminderKind } from '../../models/reminder';
 import type { AppContext } from '../../services/dependencies';
-import { applyReminderSettings } from '../../services/reminders';
+import { applyReminderSetting } from '../../services/reminders';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
 import { showToast } from '../../utils/toast';
 import { useAppContext } from '../useAppContext';
 import { useOnForeground } from '../useOnForeground';
 
 const ALL_REMINDERS_OFF = { weightReminderOn: false, feedingReminderOn: false, flightReminderOn: false };
+
+/** Switches the reminder off, and rethrows, when it cannot be scheduled. */
+async function reconcileReminder(context: AppContext, kind: ReminderKind): Promise<void> {
+  const settings = useSettingsStore.getState();
+  try {
+    await applyReminderSetting(context, settings, kind);
+  } catch (error) {
+    if (settings[`${kind}ReminderOn`])
+      await updateSettings(context.database, { [`${kind}ReminderOn`]: false });
+    throw error;
+  }
+}
 
 /** Switches every reminder off, and says so, when one is on and `getPermission` resolves to false. */
 async function reconcileReminders(context: AppContext, getPermission: () => Promise<boolean>): Promise<void> {
@@ -23,7 +35,7 @@ async function reconcileReminders(context: AppContext, getPermission: () => Prom
       'Allow notifications for Tiercel, then switch them on in Settings.',
     );
   }
-  await applyReminderSettings(context, useSettingsStore.getState());
+  await Promise.all(REMINDER_KINDS.map((kind) => reconcileReminder(context, kind)));
 }
 
 /** Makes the scheduled notifications match the settings: at launch, on foreground and when settings change. */
