@@ -71,7 +71,9 @@ export function ForecastCard({ bird, records }: { bird: Bird; records: ForecastR
       <CardHeadline {...(plan ? describePlan(plan, weighIn, formatter) : BLOCKER_HEADLINES[blocker])} />
       {plan?.limit && <Banner icon="shield-check-outline" title={LIMIT_TEXTS[plan.limit]} />}
       <StatRow stats={listStats(forecast, formatter)} />
-      {prediction && <PredictionRows bird={bird} weighIn={weighIn} prediction={prediction} now={now} />}
+      {prediction && (
+        <PredictionRows key={weighIn.id} bird={bird} weighIn={weighIn} prediction={prediction} now={now} />
+      )}
       <ButtonRow>
         <AddFeedButton birdId={bird.id} />
         <Button variant="text" label="See working" onPress={() => setIsWorkingOpen(true)} />

@@ -48,6 +48,7 @@ function PlanWorking({ forecast, plan }: { forecast: Forecast; plan: FeedPlan })
   const result = {
     feed: formatAmount(plan.remainingG),
     fedEnough: 'Fed enough',
+    withinError: `${formatAmount(plan.remainingG)}, optional`,
     fullRation: weighIn.feedG ? 'Top up to a full ration' : 'A full ration',
   };
   return (

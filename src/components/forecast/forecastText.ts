@@ -65,7 +65,7 @@ export function describeMissingHistory(usableIntervalCount: number, { formatCoun
 }
 
 /** A day within a sentence: "tomorrow" or "on 16 Jan". */
-export function formatDayPhrase(timestamp: number, { formatDay, today }: Formatter): string {
+function formatDayPhrase(timestamp: number, { formatDay, today }: Formatter): string {
   const isRelative = Math.abs(differenceInCalendarDays(timestamp, today)) <= 1;
   return isRelative ? formatDay(timestamp).toLowerCase() : `on ${formatDay(timestamp)}`;
 }
@@ -98,7 +98,14 @@ export function describePlan(plan: FeedPlan, { feedG }: WeighIn, formatter: Form
     case 'fedEnough':
       return {
         title: 'Fed enough for now',
-        detail: `By this estimate, the feed already logged is enough to weigh ${target}.`,
+        detail: `By this estimate, no more is needed to weigh at least ${target}.${loggedFeed}`,
+      };
+    case 'withinError':
+      return {
+        title: 'Fed about enough',
+        detail:
+          `By this estimate, ${formatAmount(plan.remainingG)} short of ${target}, ` +
+          `which is within the usual error.${loggedFeed}`,
       };
     case 'fullRation':
       return {

@@ -39,7 +39,7 @@ export function WeightChartCard({ targets, history, range, onRangeChange }: Weig
   const { lowestG, highestG } = getWeightExtent(points);
   const summary =
     weightCount === 1
-      ? '1 weight so far'
+      ? '1 weight'
       : joinDetails([
           formatCount(weightCount, 'weight'),
           `Low ${formatWeight(lowestG)}`,

@@ -22,12 +22,17 @@ export interface FeedPlanInput {
   lossGPerHour: number;
   targetAt: number;
   largestFeedG: number;
+  /** 0 when it is not known. */
+  usualErrorG: number;
   latestHealthNote: Pick<HealthNote, 'moltStage' | 'wellness'> | null;
 }
 
 export interface FeedPlan {
-  /** `fullRation`: the whole feed would exceed `largestFeedG`, so the screen must not offer `remainingG`. */
-  advice: 'feed' | 'fedEnough' | 'fullRation';
+  /**
+   * Only `feed` offers `remainingG`. `withinError`: it is no more than the usual error, and safe to omit.
+   * `fullRation`: the whole feed would exceed `largestFeedG`.
+   */
+  advice: 'feed' | 'fedEnough' | 'withinError' | 'fullRation';
   targetAt: number;
   targetG: number;
   /** The rule that set `targetG`, or null for the middle of the band. */
@@ -80,22 +85,27 @@ function listTargetFloors(
 
 /** Aims for the middle of the band, or the highest floor that a safety rule sets above it. */
 export function planFeed(input: FeedPlanInput): FeedPlan {
-  const { weighIns, band, lossGPerHour, targetAt, largestFeedG } = input;
+  const { weighIns, band, lossGPerHour, targetAt, largestFeedG, usualErrorG } = input;
   const weights = getEmptyCropWeights(weighIns);
   const [weighIn, current] = [weighIns.at(-1), weights.at(-1)];
   if (!weighIn || !current) throw new RangeError('weighIns must not be empty');
 
   const expectedLossG = lossGPerHour * getHoursBetween(weighIn.loggedAt, targetAt);
-  const { targetG, limit } = listTargetFloors(input, weights, current.weightG, expectedLossG).reduce<
-    Pick<FeedPlan, 'targetG' | 'limit'>
-  >((highest, floor) => (floor.targetG > highest.targetG ? floor : highest), {
-    targetG: (band.minG + band.maxG) / 2,
-    limit: null,
-  });
+  const highestFloor = listTargetFloors(input, weights, current.weightG, expectedLossG).reduce(
+    (highest, floor) => (floor.targetG > highest.targetG ? floor : highest),
+  );
+  const midBandG = (band.minG + band.maxG) / 2;
+  const { targetG, limit } =
+    highestFloor.targetG > midBandG ? highestFloor : { targetG: midBandG, limit: null };
 
   const totalFeedG = roundToDecimals(targetG - weighIn.weightG + expectedLossG, 6);
   const remainingG = Math.max(0, Math.ceil(totalFeedG - (weighIn.feedG ?? 0)));
   const plan = { targetAt, targetG, limit, expectedLossG, remainingG, largestFeedG };
   if (remainingG === 0) return { ...plan, advice: 'fedEnough' };
+
+  const lowestSafeG = Math.max(highestFloor.targetG, band.minG + usualErrorG);
+  if (weighIn.feedG && remainingG <= usualErrorG && targetG - remainingG >= lowestSafeG) {
+    return { ...plan, advice: 'withinError' };
+  }
   return { ...plan, advice: totalFeedG > largestFeedG ? 'fullRation' : 'feed' };
 }

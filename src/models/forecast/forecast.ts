@@ -94,7 +94,8 @@ export function buildForecast(records: ForecastRecords, band: Band | null, now: 
   if (band === null || isStale(weighIn, now)) {
     return { forecast: { ...basis, prediction, plan: null, blocker: band ? 'staleWeighIn' : 'noBand' } };
   }
-  const plan = planFeed({ ...records, band, lossGPerHour, targetAt: planAt });
+  const usualErrorG = basis.usualError?.errorG ?? 0;
+  const plan = planFeed({ ...records, band, lossGPerHour, usualErrorG, targetAt: planAt });
   return { forecast: { ...basis, prediction, plan, blocker: null } };
 }
 

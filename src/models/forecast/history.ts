@@ -26,14 +26,19 @@ export function hasKillBetween(kills: readonly Kill[], from: number, to: number)
   return kills.some(({ startedAt, endedAt }) => endedAt > from && startedAt < to);
 }
 
-/** Discounts the feed from each weight taken on a full crop, so that digestion does not count as weight loss. */
+/**
+ * Discounts the feed from each weight taken on a full crop, so that digestion does not count as weight loss.
+ * The discount is the gain since the first undigested feed, up to the sum of those feeds.
+ */
 export function getEmptyCropWeights(weighIns: readonly WeighIn[]): WeightPoint[] {
   return weighIns.map(({ loggedAt, weightG }, index) => {
-    const previous = weighIns[index - 1];
-    if (!previous?.feedG || getHoursBetween(previous.loggedAt, loggedAt) >= DIGESTION_HOURS) {
-      return { loggedAt, weightG };
-    }
-    const gainG = Math.max(0, weightG - previous.weightG);
-    return { loggedAt, weightG: weightG - Math.min(gainG, previous.feedG) };
+    const fedWeighIns = weighIns
+      .slice(0, index)
+      .filter((earlier) => earlier.feedG && getHoursBetween(earlier.loggedAt, loggedAt) < DIGESTION_HOURS);
+    const [firstFed] = fedWeighIns;
+    if (firstFed === undefined) return { loggedAt, weightG };
+    const totalFeedG = fedWeighIns.reduce((sum, { feedG }) => sum + (feedG ?? 0), 0);
+    const gainG = Math.max(0, weightG - firstFed.weightG);
+    return { loggedAt, weightG: weightG - Math.min(gainG, totalFeedG) };
   });
 }

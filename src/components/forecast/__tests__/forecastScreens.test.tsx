@@ -128,6 +128,14 @@ describe('feed plan offer', () => {
     expect(screen.queryByRole('button', { name: /^Use/ })).toBeNull();
   });
 
+  it('offers no top-up that is within the usual error', async () => {
+    // Today's 6 g miss makes the usual error 1.5 g, and the feed is 1 g short.
+    await openBird(buildLogs(194, 29));
+    await pressButton('Add feed');
+    expect(screen.getByText('Fed about enough')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Use/ })).toBeNull();
+  });
+
   it('plans for a weight that is not saved yet', async () => {
     await renderApp({ birds: [BIRD], weightLogs: PREVIOUS_DAYS });
     await pressButton('Weigh Kestrel A');

@@ -19,6 +19,7 @@ const inputArbitrary = fc
     bandWidth: createRange(0.005, 0.1),
     dailyLoss: createRange(0.005, 0.25),
     largestFeed: createRange(0, 0.4),
+    usualError: createRange(0, 0.05),
     targetHour: createRange(6, 36),
     logs: fc.array(
       fc.record({
@@ -33,7 +34,7 @@ const inputArbitrary = fc
       { freq: 2 },
     ),
   })
-  .map(({ minG, bandWidth, dailyLoss, largestFeed, targetHour, logs, latestHealthNote }) => ({
+  .map(({ minG, bandWidth, dailyLoss, largestFeed, usualError, targetHour, logs, latestHealthNote }) => ({
     weighIns: logs.map(({ weight, feed }, index) => {
       const ageHours = logs.slice(index + 1).reduce((sum, { gapHours }) => sum + gapHours, 0);
       return buildWeighIn(-ageHours, weight * minG, feed === null ? null : feed * minG);
@@ -42,6 +43,7 @@ const inputArbitrary = fc
     lossGPerHour: (dailyLoss * minG) / 24,
     targetAt: getTimeAtHour(targetHour),
     largestFeedG: largestFeed * minG,
+    usualErrorG: usualError * minG,
     latestHealthNote,
   }));
 
@@ -57,7 +59,7 @@ function assertForAllPlans(assertOutcome: (outcome: Outcome) => void): void {
   const property = fc.property(inputArbitrary, (input) => {
     const plan = planFeed(input);
     const weighIn = input.weighIns.at(-1) as WeighIn;
-    const totalFeedG = (weighIn.feedG ?? 0) + plan.remainingG;
+    const totalFeedG = (weighIn.feedG ?? 0) + (plan.advice === 'withinError' ? 0 : plan.remainingG);
     const predictedG = predictWeightG({ ...weighIn, feedG: totalFeedG }, input.lossGPerHour, input.targetAt);
     assertOutcome({ ...input, plan, weighIn, totalFeedG, resultG: predictedG + TOLERANCE_G });
   });

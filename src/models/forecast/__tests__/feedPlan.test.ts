@@ -10,6 +10,7 @@ function buildPlan(weighIns: WeighIn[], overrides: Partial<FeedPlanInput> = {}) 
     lossGPerHour: 3,
     targetAt: getTimeAtHour(24),
     largestFeedG: 120,
+    usualErrorG: 0,
     latestHealthNote: null,
     ...overrides,
   });
@@ -34,6 +35,36 @@ describe('amount', () => {
 
   it('plans no second meal for a bird that is weighed again on a full crop', () => {
     expect(buildPlan([buildWeighIn(-1, 950, 75), buildWeighIn(0, 1022)]).advice).toBe('fedEnough');
+  });
+
+  it('plans no second meal for a bird that is weighed twice on a full crop', () => {
+    const weighIns = [buildWeighIn(-1, 950, 75), buildWeighIn(-0.5, 1023), buildWeighIn(0, 1022)];
+    expect(buildPlan(weighIns).advice).toBe('fedEnough');
+  });
+});
+
+describe('a remainder with a usual error of 4 g', () => {
+  const getAdvice = (weighIn: WeighIn, overrides: Partial<FeedPlanInput> = {}) =>
+    buildPlan([weighIn], { usualErrorG: 4, ...overrides }).advice;
+
+  it('is omitted at 4 g', () => {
+    expect(getAdvice(buildWeighIn(0, 950, 68))).toBe('withinError');
+  });
+
+  it('is offered at 5 g', () => {
+    expect(getAdvice(buildWeighIn(0, 950, 67))).toBe('feed');
+  });
+
+  it('is offered when it keeps the bird within the daily limit', () => {
+    expect(getAdvice(buildWeighIn(0, 1000, 50))).toBe('feed');
+  });
+
+  it('is offered when the error could take the bird under its minimum', () => {
+    expect(getAdvice(buildWeighIn(0, 950, 70), { band: { minG: 945, maxG: 955 } })).toBe('feed');
+  });
+
+  it('is offered when it is the whole feed', () => {
+    expect(getAdvice(buildWeighIn(0, 948), { lossGPerHour: 0.05 })).toBe('feed');
   });
 });
 

@@ -24,6 +24,10 @@ describe('findWeightLoss', () => {
       'the digestion of a full crop',
       [buildWeighIn(-24, 200, 30), buildWeighIn(-23, 229), buildWeighIn(0, 200)],
     ],
+    [
+      'the digestion of a full crop that was weighed twice',
+      [buildWeighIn(-24, 200, 30), buildWeighIn(-23, 229), buildWeighIn(-22, 227), buildWeighIn(0, 200)],
+    ],
   ])('returns null for %s', (_, weighIns) => {
     expect(findWeightLoss(weighIns)).toBeNull();
   });
