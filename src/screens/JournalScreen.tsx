@@ -17,7 +17,7 @@ export function JournalScreen() {
   const birds = birdsQuery.data ?? [];
   const view = useJournalView(birds);
   const countsQuery = useEntryCounts(view.filter.birdId);
-  const entriesQuery = useJournalEntries(view.filter, view.selectedDay);
+  const { query: entriesQuery, dropOlderPages } = useJournalEntries(view.filter, view.selectedDay);
   const hasBirds = birds.length > 0;
 
   function renderContent() {
@@ -31,7 +31,15 @@ export function JournalScreen() {
       );
     }
     if (birdsQuery.isPending || entriesQuery.isPending || !countsQuery.data) return <LoadingState />;
-    return <JournalList view={view} birds={birds} counts={countsQuery.data} query={entriesQuery} />;
+    return (
+      <JournalList
+        view={view}
+        birds={birds}
+        counts={countsQuery.data}
+        query={entriesQuery}
+        onLatestReached={dropOlderPages}
+      />
+    );
   }
 
   return (

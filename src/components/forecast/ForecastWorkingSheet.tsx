@@ -22,7 +22,11 @@ function WorkingRow({ label, value, isResult }: { label: string; value: string; 
       <AppText variant={isResult ? 'label' : 'detail'} style={styles.label}>
         {label}
       </AppText>
-      <AppText variant={isResult ? 'label' : 'detail'} color={isResult ? 'accentText' : 'text'}>
+      <AppText
+        variant={isResult ? 'label' : 'detail'}
+        color={isResult ? 'accentText' : 'text'}
+        style={styles.value}
+      >
         {value}
       </AppText>
     </View>
@@ -139,4 +143,5 @@ const useStyles = createStyleHook((palette) => ({
   row: { flexDirection: 'row', gap: spacing.ms },
   resultRow: { paddingTop: spacing.sm, borderTopWidth: 0.5, borderColor: palette.border },
   label: { flex: 1 },
+  value: { maxWidth: '55%', textAlign: 'right' },
 }));

@@ -104,8 +104,8 @@ export function describePlan(plan: FeedPlan, { feedG }: WeighIn, formatter: Form
       return {
         title: 'Fed about enough',
         detail:
-          `By this estimate, ${formatAmount(plan.remainingG)} short of ${target}, ` +
-          `which is within the usual error.${loggedFeed}`,
+          `By this estimate, another ${formatAmount(plan.remainingG)} would reach ${target}, ` +
+          `but that is within the usual error.${loggedFeed}`,
       };
     case 'fullRation':
       return {

@@ -7,6 +7,7 @@ import { type Entry, getEntryTime } from '../../models/journal/entry';
 import { getSearchExcerpt } from '../../models/journal/search';
 import { BUTTON_HEIGHT, spacing } from '../../theme/tokens';
 import { summarizeEntry } from '../../utils/entrySummary';
+import { preventUnitBreaks } from '../../utils/nonBreakingUnits';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { ENTRY_ICONS } from '../ui/Icon';
@@ -41,7 +42,7 @@ export function EntryRow({ entry, bird, showsDate, searchText = '' }: EntryRowPr
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <View style={styles.title}>
-            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="bodyStrong">{preventUnitBreaks(title)}</AppText>
             {entry.kind === 'weight' && <BandBadge isShort weightG={entry.record.weightG} targets={bird} />}
           </View>
           <AppText variant="caption" color="textSecondary" isCompact style={styles.time}>
@@ -49,7 +50,7 @@ export function EntryRow({ entry, bird, showsDate, searchText = '' }: EntryRowPr
           </AppText>
         </View>
         <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-          {joinDetails([showsDate ? formatter.formatDay(time) : bird.name, detail])}
+          {preventUnitBreaks(joinDetails([showsDate ? formatter.formatDay(time) : bird.name, detail]))}
         </AppText>
         {note ? (
           <AppText variant="detail" numberOfLines={1} style={styles.note}>

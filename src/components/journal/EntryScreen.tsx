@@ -14,7 +14,8 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 
-const TITLES = { flight: 'Flight', weight: 'Weight', health: 'Health Note' };
+import { ENTRY_SCREEN_TITLES } from './entryKindLabels';
+
 const MAX_SHORT_NAME_LENGTH = 16;
 
 interface EntryScreenProps {
@@ -53,7 +54,7 @@ export function EntryScreen({ entry, bird, headerActions, children }: EntryScree
   );
 
   return (
-    <Screen title={TITLES[entry.kind]} headerActions={headerActions} footer={actions}>
+    <Screen title={ENTRY_SCREEN_TITLES[entry.kind]} headerActions={headerActions} footer={actions}>
       <View>
         <AppText variant="overline" color="accentText">
           {joinDetails([formatter.formatLongDate(time), formatter.formatTime(time)])}

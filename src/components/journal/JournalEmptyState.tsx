@@ -5,13 +5,10 @@ import { EmptyState } from '../ui/EmptyState';
 import { ENTRY_ICONS } from '../ui/Icon';
 
 const PROMPTS = {
-  flight: { message: 'Flights that you save appear here.', label: 'Log a flight', screenName: 'LogFlight' },
-  weight: { message: 'Weights that you log appear here.', label: 'Log a weight', screenName: 'LogWeight' },
-  health: {
-    message: 'Health notes that you write appear here.',
-    label: 'Write a note',
-    screenName: 'HealthNote',
-  },
+  all: { plural: 'weights, flights or health notes', label: 'Log a weight', screenName: 'LogWeight' },
+  flight: { plural: 'flights', label: 'Log a flight', screenName: 'LogFlight' },
+  weight: { plural: 'weights', label: 'Log a weight', screenName: 'LogWeight' },
+  health: { plural: 'health notes', label: 'Write a note', screenName: 'HealthNote' },
 } as const;
 
 export function JournalEmptyState({ view: { filter, selectedDay, ...view } }: { view: JournalView }) {
@@ -28,30 +25,32 @@ export function JournalEmptyState({ view: { filter, selectedDay, ...view } }: { 
       </EmptyState>
     );
   }
-  if (filter.searchText !== '' || filter.birdId !== null) {
-    const isSearch = filter.searchText !== '';
+  const clearButton = <Button variant="secondary" label="Show everything" onPress={view.clearFilters} />;
+  if (filter.searchText !== '') {
     return (
       <EmptyState
-        icon={isSearch ? 'magnify' : 'book-open-variant'}
-        title={isSearch ? 'No matches' : 'No entries yet'}
-        message={
-          isSearch
-            ? `No note, food or quarry here has “${filter.searchText}”.`
-            : 'Nothing like this is logged for this bird.'
-        }
+        icon="magnify"
+        title="No matches"
+        message={`No note, food or quarry here has “${filter.searchText}”.`}
       >
-        <Button variant="secondary" label="Show everything" onPress={view.clearFilters} />
+        {clearButton}
       </EmptyState>
     );
   }
-  const { message, label, screenName } = PROMPTS[filter.kind ?? 'weight'];
+  const { plural, label, screenName } = PROMPTS[filter.kind ?? 'all'];
+  const icon = filter.kind === null ? 'book-open-variant' : ENTRY_ICONS[filter.kind];
+  if (filter.birdId !== null) {
+    return (
+      <EmptyState icon={icon} title="No entries yet" message={`This bird has no ${plural}.`}>
+        {clearButton}
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
-      icon={filter.kind === null ? 'book-open-variant' : ENTRY_ICONS[filter.kind]}
+      icon={icon}
       title="No entries yet"
-      message={
-        filter.kind === null ? 'Weights, flights and health notes appear here, newest first.' : message
-      }
+      message={`Any ${plural} that you save appear here, newest first.`}
     >
       <Button label={label} onPress={() => openLogScreen(screenName)} />
     </EmptyState>

@@ -33,9 +33,11 @@ interface JournalListProps {
   birds: readonly Bird[];
   counts: EntryCounts;
   query: JournalEntriesQuery;
+  /** Called when the list is scrolled back to its newest entry. */
+  onLatestReached: () => void;
 }
 
-export function JournalList({ view, birds, counts, query }: JournalListProps) {
+export function JournalList({ view, birds, counts, query, onLatestReached }: JournalListProps) {
   const { filter, selectedDay } = view;
   // The previous results stay briefly, so that a fast query causes no flicker.
   const isSlowQuery =
@@ -91,6 +93,7 @@ export function JournalList({ view, birds, counts, query }: JournalListProps) {
         renderItem={renderItem}
         keyExtractor={getEntryKey}
         getItemType={getEntryKind}
+        onStartReached={selectedDay === null ? onLatestReached : undefined}
         onEndReached={query.hasNextPage && !query.isFetching ? () => query.fetchNextPage() : undefined}
         onEndReachedThreshold={1.5}
         ListHeaderComponent={header}

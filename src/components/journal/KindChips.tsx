@@ -13,11 +13,12 @@ interface KindChipsProps {
   onChange: (kind: EntryKind | null) => void;
 }
 
-/** Below this window width, the four chips fit on one line only without their icons. */
+/** Below this window width at the default font scale, the four chips fit on one line only without their icons. */
 const MIN_ICON_WINDOW_WIDTH = 384;
 
 export function KindChips({ selectedKind, onChange }: KindChipsProps) {
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_ICON_WINDOW_WIDTH;
   return (
     <ChipRow isScrollable>
       <Chip label="All" isSelected={selectedKind === null} onPress={() => onChange(null)} />

@@ -5,3 +5,9 @@ export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
   weight: 'Weight',
   health: 'Health',
 };
+
+export const ENTRY_SCREEN_TITLES: Record<EntryKind, string> = {
+  flight: 'Flight',
+  weight: 'Weight',
+  health: 'Health Note',
+};

@@ -42,8 +42,8 @@ export function WeightChartCard({ targets, history, range, onRangeChange }: Weig
       ? '1 weight'
       : joinDetails([
           formatCount(weightCount, 'weight'),
-          `Low ${formatWeight(lowestG)}`,
-          `High ${formatWeight(highestG)}`,
+          `Low\u00a0${formatWeight(lowestG)}`,
+          `High\u00a0${formatWeight(highestG)}`,
         ]);
   const description = (weightCount === 1 ? [last] : [first, last])
     .map(({ weightG, loggedAt }) => `${formatWeight(weightG)}, ${formatDay(loggedAt)}`)

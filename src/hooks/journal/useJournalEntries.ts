@@ -1,5 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   type JournalPage,
@@ -20,9 +26,11 @@ const selectEntries = ({ pages }: { pages: JournalPage[] }) => pages.flatMap(({ 
  */
 export function useJournalEntries(filter: JournalFilter, startDay: number | null) {
   const { database } = useAppContext();
+  const queryClient = useQueryClient();
   const before = startDay === null ? null : getStartOfNextDay(startDay);
-  return useInfiniteQuery({
-    queryKey: ['journalEntries', filter, before],
+  const queryKey = ['journalEntries', filter, before];
+  const query = useInfiniteQuery({
+    queryKey,
     queryFn: ({ pageParam }) =>
       pageParam === null
         ? loadFirstPage(database, filter, before)
@@ -34,9 +42,21 @@ export function useJournalEntries(filter: JournalFilter, startDay: number | null
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
+
+  /** Keeps only the first page, since a save reloads every page that is kept. */
+  function dropOlderPages() {
+    // setQueryData would mark outdated pages as fresh.
+    if (queryClient.getQueryState(queryKey)?.isInvalidated) return;
+    queryClient.setQueryData<InfiniteData<JournalPage>>(
+      queryKey,
+      (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+    );
+  }
+
+  return { query, dropOlderPages };
 }
 
-export type JournalEntriesQuery = ReturnType<typeof useJournalEntries>;
+export type JournalEntriesQuery = ReturnType<typeof useJournalEntries>['query'];
 
 export function useEntryCounts(birdId: string | null) {
   const { database } = useAppContext();

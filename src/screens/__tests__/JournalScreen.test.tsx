@@ -142,6 +142,23 @@ describe('list', () => {
     expect(loadFirstPage).not.toHaveBeenCalled();
   });
 
+  it('reloads only the first page after a save once scrolled back to the top', async () => {
+    await openJournal({ weightLogs: buildDailyLogs(60) });
+    for (const y of [2400, 2700, 0]) await scrollList(y);
+    const loadAdjacentPage = jest.spyOn(pageQueries, 'loadAdjacentPage');
+    await pressButton(/^1001 g/);
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+    expect(screen.queryByText('1001 g')).toBeNull();
+    expect(loadAdjacentPage).not.toHaveBeenCalled();
+  });
+
+  it('loads older entries again after a return to the top', async () => {
+    await openJournal({ weightLogs: buildDailyLogs(60) });
+    for (const y of [2400, 2700, 0, 2400, 2700]) await scrollList(y);
+    expect(screen.getByText('1055 g')).toBeOnTheScreen();
+  });
+
   it('shows a weight that was saved from another tab', async () => {
     await openJournal({ weightLogs: [buildWeightLog()] });
     await pressTab('Dashboard');
@@ -167,6 +184,13 @@ describe('bird filter', () => {
     await openJournal(MIXED_RECORDS);
     await filterByBird('Sable');
     expect(getTileCounts()).toEqual(['1', '1', '0']);
+  });
+
+  it('names the kind of entry that the bird lacks', async () => {
+    await openJournal(MIXED_RECORDS);
+    await filterByBird('Sable');
+    await selectOption('Health');
+    expect(screen.getByText('This bird has no health notes.')).toBeOnTheScreen();
   });
 
   it('shows the entries of an archived bird', async () => {

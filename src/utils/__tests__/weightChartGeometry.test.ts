@@ -64,6 +64,12 @@ it('labels the first, last and middle days', () => {
   expect(listLabelTexts().slice(-3)).toEqual(['10 Jan', 'Today', '12 Jan']);
 });
 
+it('omits the middle date at a font size that leaves it no room', () => {
+  const points = [buildWeighIn(-120 * 24, 950), buildWeighIn(0, 940)];
+  expect(listLabelTexts({ points })).toContain('15 Nov 2025');
+  expect(listLabelTexts({ points, fontSize: 15.6 })).not.toContain('15 Nov 2025');
+});
+
 it('labels the times and the day when all weights are on one day', () => {
   const points = [buildWeighIn(-5, 950), buildWeighIn(0, 940)];
   expect(listLabelTexts({ points }).slice(-3)).toEqual(['07:00', '12:00', 'Today']);

@@ -80,7 +80,7 @@ export function CalendarSheet({ onClose, ...props }: CalendarProps & { onClose: 
           <EmptyState
             icon="calendar-blank-outline"
             title="No days to show"
-            message="The calendar marks the entries that the Journal lists, and there are none."
+            message="A day appears here once the Journal lists an entry on it."
           />
         ) : (
           <QueryView query={query}>{(range) => <Calendar {...props} range={range} />}</QueryView>
