@@ -20,6 +20,10 @@ export const STYLE_INDEXES: Record<CellType | 'header', number> = {
   decimal: 6,
 };
 
+function formatNumberStyle(formatId: number, alignment: string): string {
+  return `<xf xfId="0" fontId="0" numFmtId="${formatId}" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top" ${alignment}/></xf>`;
+}
+
 /** `quotePrefix` keeps a text cell from becoming a formula when it is edited. */
 const STYLES = `<styleSheet xmlns="${MAIN_NAMESPACE}">
 <numFmts count="2">
@@ -35,18 +39,25 @@ const STYLES = `<styleSheet xmlns="${MAIN_NAMESPACE}">
   <fill><patternFill patternType="gray125"/></fill>
 </fills>
 <borders count="2"><border/><border><left/><right/><top/><bottom style="thin"/></border></borders>
-<cellStyleXfs count="1"><xf/></cellStyleXfs>
+<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
 <cellXfs count="7">
-  <xf numFmtId="0"/>
-  <xf numFmtId="0" fontId="1" borderId="1" applyFont="1" applyBorder="1"/>
-  <xf numFmtId="0" quotePrefix="1" applyAlignment="1"><alignment vertical="top" wrapText="1"/></xf>
-  <xf numFmtId="164" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top"/></xf>
-  <xf numFmtId="165" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top"/></xf>
-  <xf numFmtId="0" applyAlignment="1"><alignment vertical="top"/></xf>
-  <xf numFmtId="2" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top"/></xf>
+  <xf xfId="0" fontId="0" numFmtId="0"/>
+  <xf xfId="0" fontId="1" numFmtId="0" borderId="1" applyFont="1" applyBorder="1"/>
+  <xf xfId="0" fontId="0" numFmtId="0" quotePrefix="1" applyAlignment="1"><alignment vertical="top" wrapText="1"/></xf>
+  ${formatNumberStyle(164, 'horizontal="left"')}
+  ${formatNumberStyle(165, 'horizontal="left"')}
+  ${formatNumberStyle(0, 'horizontal="right" indent="2"')}
+  ${formatNumberStyle(2, 'horizontal="right" indent="2"')}
 </cellXfs>
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;
+
+/** `rowCount` includes the header row. */
+export interface SheetSize {
+  name: string;
+  columnCount: number;
+  rowCount: number;
+}
 
 interface Part {
   path: string;
@@ -57,9 +68,9 @@ export function getSheetPath(sheetIndex: number): string {
   return `xl/worksheets/sheet${sheetIndex + 1}.xml`;
 }
 
-/** `columnIndex` is below 26, and `rowNumber` starts at 1. */
-export function getCellAddress(columnIndex: number, rowNumber: number): string {
-  return String.fromCharCode('A'.charCodeAt(0) + columnIndex) + rowNumber;
+/** `columnIndex` is below 26. */
+export function getColumnLetter(columnIndex: number): string {
+  return String.fromCharCode('A'.charCodeAt(0) + columnIndex);
 }
 
 /** Freezes the header row. */
@@ -68,14 +79,19 @@ export function formatSheetStart(columns: readonly ColumnFormat[]): string {
     ({ width }, index) => `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
   );
   return (
-    `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}"><sheetViews><sheetView workbookViewId="0">` +
+    `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">` +
+    '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><sheetViews><sheetView workbookViewId="0">' +
     '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>' +
     `<cols>${widths.join('')}</cols><sheetData>`
   );
 }
 
-export function formatSheetEnd(columnCount: number, rowCount: number): string {
-  return `</sheetData><autoFilter ref="A1:${getCellAddress(columnCount - 1, rowCount)}"/></worksheet>`;
+/** Adds filter buttons, and prints the sheet one landscape page wide. */
+export function formatSheetEnd({ columnCount, rowCount }: SheetSize): string {
+  return (
+    `</sheetData><autoFilter ref="A1:${getColumnLetter(columnCount - 1)}${rowCount}"/>` +
+    '<pageSetup orientation="landscape" fitToHeight="0"/></worksheet>'
+  );
 }
 
 /** Characters that XML forbids or normalizes, and the underscore of text that resembles an escape. */
@@ -109,20 +125,27 @@ function formatContentTypes(parts: readonly Part[]): string {
   );
 }
 
-function formatWorkbook(sheetNames: readonly string[]): string {
-  const sheets = sheetNames.map(
-    (name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+/** LibreOffice shows the buttons of an `autoFilter` only when this name is defined. */
+function formatFilterName({ name, columnCount, rowCount }: SheetSize, sheetIndex: number): string {
+  const range = `${name}!$A$1:$${getColumnLetter(columnCount - 1)}$${rowCount}`;
+  return `<definedName name="_xlnm._FilterDatabase" localSheetId="${sheetIndex}" hidden="1">${range}</definedName>`;
+}
+
+function formatWorkbook(sheets: readonly SheetSize[]): string {
+  const elements = sheets.map(
+    ({ name }, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
   );
   return (
     `<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATIONSHIPS_NAMESPACE}">` +
-    `<bookViews><workbookView/></bookViews><sheets>${sheets.join('')}</sheets></workbook>`
+    `<bookViews><workbookView/></bookViews><sheets>${elements.join('')}</sheets>` +
+    `<definedNames>${sheets.map(formatFilterName).join('')}</definedNames></workbook>`
   );
 }
 
 /** Returns the XML by path of every part but the sheets and the shared strings. */
-export function createPackageParts(sheetNames: readonly string[]): Record<string, string> {
+export function createPackageParts(sheets: readonly SheetSize[]): Record<string, string> {
   const parts: Part[] = [
-    ...sheetNames.map((_, index): Part => ({ path: getSheetPath(index), type: 'worksheet' })),
+    ...sheets.map((_, index): Part => ({ path: getSheetPath(index), type: 'worksheet' })),
     { path: 'xl/styles.xml', type: 'styles' },
     { path: SHARED_STRINGS_PATH, type: 'sharedStrings' },
   ];
@@ -131,7 +154,7 @@ export function createPackageParts(sheetNames: readonly string[]): Record<string
     '[Content_Types].xml': XML_DECLARATION + formatContentTypes(parts),
     '_rels/.rels':
       XML_DECLARATION + formatRelationships([{ type: 'officeDocument', target: 'xl/workbook.xml' }]),
-    'xl/workbook.xml': XML_DECLARATION + formatWorkbook(sheetNames),
+    'xl/workbook.xml': XML_DECLARATION + formatWorkbook(sheets),
     'xl/_rels/workbook.xml.rels': XML_DECLARATION + formatRelationships(relationships),
     'xl/styles.xml': XML_DECLARATION + STYLES,
   };

@@ -8,11 +8,12 @@ import {
   formatSharedString,
   formatSheetEnd,
   formatSheetStart,
-  getCellAddress,
+  getColumnLetter,
   getSheetPath,
   SHARED_STRINGS_END,
   SHARED_STRINGS_PATH,
   SHARED_STRINGS_START,
+  type SheetSize,
   STYLE_INDEXES,
 } from './xlsxParts';
 
@@ -34,7 +35,7 @@ function convertToCellNumber(value: number, type: CellType): number {
  * write-excel-file builds a workbook in one call, which blocks the screen for seconds at 20,000 rows.
  */
 export function createXlsxWriter(writer: FileWriter) {
-  const sheetNames: string[] = [];
+  const sheets: SheetSize[] = [];
   const stringIndexes = new Map<string, number>();
   const zip = createZipWriter(writer.writeBytes);
 
@@ -53,22 +54,23 @@ export function createXlsxWriter(writer: FileWriter) {
     columns: readonly ColumnFormat[],
     writeContent: (writeRows: (rows: CellValue[][]) => void) => Promise<void> | void,
   ): Promise<void> {
-    const part = zip.openText(getSheetPath(sheetNames.length));
-    sheetNames.push(name);
+    const part = zip.openText(getSheetPath(sheets.length));
     let rowNumber = 0;
 
     function formatRow(row: CellValue[]): string {
       rowNumber += 1;
       const cells = columns.map(({ type }, index) => {
         const styleIndex = STYLE_INDEXES[rowNumber === 1 ? 'header' : type];
-        return formatCell(row[index] ?? null, type, styleIndex, getCellAddress(index, rowNumber));
+        return formatCell(row[index] ?? null, type, styleIndex, getColumnLetter(index) + rowNumber);
       });
       return `<row r="${rowNumber}">${cells.join('')}</row>`;
     }
 
     part.write(formatSheetStart(columns) + formatRow(columns.map(({ header }) => header)));
     await writeContent((rows) => part.write(rows.map(formatRow).join('')));
-    part.end(formatSheetEnd(columns.length, rowNumber));
+    const sheet = { name, columnCount: columns.length, rowCount: rowNumber };
+    part.end(formatSheetEnd(sheet));
+    sheets.push(sheet);
   }
 
   async function writeSharedStrings(): Promise<void> {
@@ -82,7 +84,7 @@ export function createXlsxWriter(writer: FileWriter) {
 
   async function finishWorkbook(): Promise<void> {
     await writeSharedStrings();
-    for (const [path, xml] of Object.entries(createPackageParts(sheetNames))) zip.addText(path, xml);
+    for (const [path, xml] of Object.entries(createPackageParts(sheets))) zip.addText(path, xml);
     zip.finish();
   }
 

@@ -104,3 +104,8 @@ it('writes well-formed XML for a note with markup and control characters', async
   const parts = await exportParts({ weightLogs: [buildWeightLog({ note: '</t>&\u0001\uffff]]>' })] });
   for (const xml of parts) expect(() => new SaxesParser({ xmlns: true }).write(xml).close()).not.toThrow();
 });
+
+it('names the filter range of a sheet, from its header to its last row', async () => {
+  const parts = await exportParts({ weightLogs: [buildWeightLog(), buildWeightLog()] });
+  expect(parts.join('')).toContain('localSheetId="1" hidden="1">Weights!$A$1:$J$3</definedName>');
+});

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { createExportContext } from '../../../../test/exports';
 import { buildBird, buildWeightLog } from '../../../../test/records';
 import { setTimeZone } from '../../../../test/timeZone';
+import { getBandDeviation } from '../../../models/band';
 import type { WeightUnit } from '../../../models/settings';
 import { GRAMS_PER_OUNCE } from '../../../models/units';
 import { CASTINGS, MUTES, type WeightLog } from '../../../models/weightLog';
@@ -97,6 +98,15 @@ describe.each([
           });
         },
       ),
+      RUN_OPTIONS,
+    ));
+
+  it('keeps a weight on the edge of a band in the band, in any unit', () =>
+    fc.assert(
+      fc.asyncProperty(createGramsArbitrary(1, 10_000), weightUnits, async (weightG, unit) => {
+        const { rows } = await exportAndRead([buildWeightLog({ weightG })], unit);
+        expect(getBandDeviation(rows[0]!.weightG, { minG: weightG, maxG: weightG }).status).toBe('in');
+      }),
       RUN_OPTIONS,
     ));
 
