@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Page } from '@playwright/test';
 
 import {
@@ -44,6 +46,10 @@ test('backup sheets', async ({ page }) => {
   await captureScreen(page, 'backup-settings');
   await pressButton(page, /^Delete all data/);
   await captureScreen(page, 'backup-delete-dialog');
+  await pressButton(page, 'Back up first');
+  await pressButton(page, 'Create backup');
+  await pressButton(page, 'Yes, it is saved');
+  await captureScreen(page, 'backup-delete-dialog-again');
   await pressButton(page, 'Cancel');
 
   await setFakeMode(page, 'File storage', 'full');
@@ -65,6 +71,11 @@ test('restore', async ({ page }) => {
   await captureScreen(page, 'restore-empty');
   await previewFile(page, 'Choose a file', { ...backup, buffer: backup.buffer.subarray(0, 500) });
   await captureScreen(page, 'restore-refused');
+  await previewFile(page, 'Choose another file', {
+    name: 'password.zip',
+    buffer: await readFile('test/fixtures/repacked/password.zip'),
+  });
+  await captureScreen(page, 'restore-refused-password');
   await previewFile(page, 'Choose another file', backup);
   await captureScreen(page, 'restore-preview');
   await setFakeMode(page, 'Database', 'writes fail');

@@ -10,8 +10,10 @@ import {
 } from '../../../../test/backups';
 import { phoneDataArbitrary } from '../../../../test/recordArbitraries';
 import { buildBird, buildFlight, buildHealthNote, buildWeightLog } from '../../../../test/records';
+import { createDatabase, type Database } from '../../../database/connection';
+import { saveWeightLog } from '../../../database/weightLogRepository';
 import { getLastBackupAt } from '../backupStatus';
-import { previewRestore } from '../restoreBackup';
+import { previewRestore, restoreBackup } from '../restoreBackup';
 import { hasChanges } from '../restoreSummary';
 
 const EARLIER = Date.parse('2026-01-01T00:00:00Z');
@@ -61,6 +63,24 @@ describe('records', () => {
     const local = buildVersion('local', EARLIER, [10]);
     const birds = [buildBird({ updatedAt: LATER })];
     expect(await mergeBackup(local, { birds })).toMatchObject({ ...local, birds });
+  });
+
+  it('keeps an edit that was made after the backup, once the clock had moved back', async () => {
+    const weightLog = buildWeightLog({ updatedAt: LATER });
+    const data = { birds: [buildBird()], weightLogs: [weightLog] };
+    const phone = await createTestPhone(data);
+    await saveWeightLog(phone.database, { ...weightLog, note: 'edited', updatedAt: EARLIER });
+    await phone.restore(await buildBackupZip(data));
+    expect((await phone.readData()).weightLogs).toMatchObject([{ note: 'edited' }]);
+  });
+
+  it('leaves two phones with the same records after each restores the other’s backup', async () => {
+    const first = buildVersion('first', LATER, [10]);
+    const second = buildVersion('second', EARLIER, [20, 21]);
+    second.weightLogs = [buildWeightLog({ id: 'weight-1', updatedAt: LATER + 1 }), buildWeightLog()];
+    const { summary: _firstSummary, ...firstResult } = await mergeBackup(first, second);
+    const { summary: _secondSummary, ...secondResult } = await mergeBackup(second, firstResult);
+    expect(secondResult).toEqual(firstResult);
   });
 
   it('restores records dated after the clock', async () => {
@@ -188,6 +208,21 @@ describe('previewRestore', () => {
   });
 });
 
+/** Wraps `database` so that its statement number `failingIndex` rejects. */
+function failStatement(database: Database, failingIndex: number): Database {
+  let statementCount = 0;
+  async function runStatement<Result>(call: () => Promise<Result>): Promise<Result> {
+    if (statementCount++ === failingIndex) throw new Error('disk I/O error');
+    return call();
+  }
+  return createDatabase({
+    ...database,
+    execute: (sql) => runStatement(() => database.execute(sql)),
+    run: (sql, parameters) => runStatement(() => database.run(sql, parameters)),
+    getAll: (sql, parameters) => runStatement(() => database.getAll(sql, parameters)),
+  });
+}
+
 describe('a failure midway', () => {
   const local = buildVersion('local', EARLIER, [10]);
   const backup = {
@@ -205,6 +240,20 @@ describe('a failure midway', () => {
     await phone.database.execute('PRAGMA max_page_count = 1');
     await expect(phone.restore(await buildBackupZip(backup))).rejects.toThrow('database or disk is full');
     expect(await phone.readData()).toEqual(dataBefore);
+  });
+
+  it('leaves the old data whole whichever statement fails, the commit included', async () => {
+    const file = createMemoryFile('picked', await buildBackupZip(backup));
+    const phone = await createTestPhone(local);
+    const dataBefore = await phone.readData();
+
+    for (let failingIndex = 0; ; failingIndex += 1) {
+      const database = failStatement(phone.database, failingIndex);
+      const [outcome] = await Promise.allSettled([restoreBackup({ ...phone, database }, file)]);
+      if (outcome.status === 'fulfilled') break;
+      expect(await phone.readData()).toEqual(dataBefore);
+    }
+    expect((await phone.readData()).routePoints).toHaveLength(5000);
   });
 
   it('leaves the old data whole when the second photo cannot be written', async () => {

@@ -5,6 +5,7 @@ import { buildBackupZip, buildJsonExport, buildRoute, createTestPhone } from '..
 import { phoneDataArbitrary } from '../../../../test/recordArbitraries';
 import { buildBird, buildFlight, buildWeightLog } from '../../../../test/records';
 import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '../../../models/recordFields';
+import { exportJson } from '../exportJson';
 
 const PROPERTY_OPTIONS = { numRuns: 40 };
 
@@ -94,6 +95,14 @@ describe('with tables of several pages', () => {
     const text = editText(strFromU8(await buildJsonExport(records)));
     expect(await restoreOntoEmptyPhone(strToU8(text))).toMatchObject(records);
   });
+});
+
+it('exports every row of a table from which rows were deleted', async () => {
+  const weightLogs = Array.from({ length: 4000 }, () => buildWeightLog());
+  const phone = await createTestPhone({ birds: [buildBird()], weightLogs });
+  await phone.database.run('DELETE FROM weightLogs WHERE rowid BETWEEN 501 AND 2500');
+  const bytes = phone.files.exportedFiles.get((await exportJson(phone)).uri)!;
+  expect(JSON.parse(strFromU8(bytes)).weightLogs).toEqual((await phone.readData()).weightLogs);
 });
 
 it('restores a page in which every text field is at its limit and fully escaped', async () => {
