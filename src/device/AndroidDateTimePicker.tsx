@@ -1,6 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
+import { showErrorToast } from '../utils/toast';
+
 import type { DateTimePickerProps } from './dateTimePicker';
 import { expoSystem } from './expoSystem';
 
@@ -14,6 +16,10 @@ export function AndroidDateTimePicker({ mode, value, maximum, onConfirm, onCance
         maximumDate: maximum === undefined ? undefined : new Date(maximum),
         is24Hour: expoSystem.getLocale().uses24HourClock ?? undefined,
         onDismiss: onCancel,
+        onError(error) {
+          showErrorToast(error);
+          onCancel();
+        },
         onValueChange(_event, pickedDate) {
           if (mode === 'datetime' && dialogMode === 'date') openDialog('time', pickedDate);
           else onConfirm(pickedDate.getTime());

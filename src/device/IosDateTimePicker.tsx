@@ -1,12 +1,28 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Button, Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook, usePalette } from '../theme/themeContext';
-import { radii, spacing } from '../theme/tokens';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, textVariants } from '../theme/tokens';
 
 import type { DateTimePickerProps } from './dateTimePicker';
+
+/** React Native's Button is lower than MIN_TOUCH_SIZE. */
+function PickerButton({ label, color, onPress }: { label: string; color: string; onPress: () => void }) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+    >
+      <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={[textVariants.heading, { color }]}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
 
 export function IosDateTimePicker({ mode, value, maximum, onConfirm, onCancel }: DateTimePickerProps) {
   const styles = useStyles();
@@ -27,8 +43,8 @@ export function IosDateTimePicker({ mode, value, maximum, onConfirm, onCancel }:
           onValueChange={(_event, pickedDate) => setDate(pickedDate)}
         />
         <View style={styles.actions}>
-          <Button title="Cancel" color={palette.textSecondary} onPress={onCancel} />
-          <Button title="Done" color={palette.accentText} onPress={() => onConfirm(date.getTime())} />
+          <PickerButton label="Cancel" color={palette.textSecondary} onPress={onCancel} />
+          <PickerButton label="Done" color={palette.accentText} onPress={() => onConfirm(date.getTime())} />
         </View>
       </View>
     </Modal>
@@ -48,6 +64,8 @@ const useStyles = createStyleHook((palette) => ({
     alignSelf: 'stretch',
     flexDirection: 'row',
     justifyContent: 'space-between',
-    padding: spacing.md,
+    padding: spacing.sm,
   },
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  pressed: { opacity: 0.6 },
 }));

@@ -48,6 +48,13 @@ it('cancels when an Android dialog is dismissed', () => {
   expect(props.onCancel).toHaveBeenCalledTimes(1);
 });
 
+it('cancels when an Android dialog fails to open', () => {
+  const props = createProps();
+  render(<AndroidDateTimePicker {...props} />);
+  getOpenDialog()?.onError?.(new Error('No activity'));
+  expect(props.onCancel).toHaveBeenCalledTimes(1);
+});
+
 it('confirms the iOS wheel’s last value on Done', () => {
   const props = createProps();
   render(<IosDateTimePicker {...props} />);
