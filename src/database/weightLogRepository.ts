@@ -29,3 +29,11 @@ export function listLatestWeightLogs(
     [birdId, until, limit],
   );
 }
+
+/** Returns the logs of all birds with `loggedAt >= since`, newest first. */
+export function listWeightLogsSince(executor: SqlExecutor, since: number): Promise<WeightLog[]> {
+  return executor.getAll<WeightLog>(
+    'SELECT * FROM weightLogs WHERE loggedAt >= ? ORDER BY loggedAt DESC, rowid DESC',
+    [since],
+  );
+}

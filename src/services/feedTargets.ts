@@ -1,6 +1,6 @@
 import { listBirds } from '../database/birdRepository';
 import type { SqlExecutor } from '../database/connection';
-import { listLatestWeightLogs } from '../database/weightLogRepository';
+import { listWeightLogsSince } from '../database/weightLogRepository';
 import type { Bird } from '../models/bird';
 import { RECENT_WEIGH_IN_MS, type WeightLog } from '../models/weightLog';
 
@@ -9,13 +9,12 @@ export interface FeedTarget {
   weighIn: WeightLog;
 }
 
-/** Returns each current bird whose last weigh-in is recent enough to add a feed to. */
-export async function loadFeedTargets(executor: SqlExecutor, now: number): Promise<FeedTarget[]> {
-  const targets: FeedTarget[] = [];
-  for (const bird of await listBirds(executor)) {
-    if (bird.archivedAt !== null) continue;
-    const [weighIn] = await listLatestWeightLogs(executor, bird.id, 1, now);
-    if (weighIn && now - weighIn.loggedAt <= RECENT_WEIGH_IN_MS) targets.push({ bird, weighIn });
-  }
-  return targets;
+/** Returns each current bird with its last weigh-in, unless that was too long before `openedAt` to add a feed to. */
+export async function loadFeedTargets(executor: SqlExecutor, openedAt: number): Promise<FeedTarget[]> {
+  const birds = await listBirds(executor);
+  const weighIns = await listWeightLogsSince(executor, openedAt - RECENT_WEIGH_IN_MS);
+  return birds.flatMap((bird) => {
+    const weighIn = weighIns.find(({ birdId }) => birdId === bird.id);
+    return weighIn && bird.archivedAt === null ? { bird, weighIn } : [];
+  });
 }

@@ -23,13 +23,12 @@ import { BandBadge } from '../weight/BandBadge';
 
 import { FeedFields } from './FeedFields';
 
-export function AddFeedForm({
-  targets,
-  initialTarget,
-}: {
+interface AddFeedFormProps {
   targets: readonly FeedTarget[];
   initialTarget: FeedTarget;
-}) {
+}
+
+export function AddFeedForm({ targets, initialTarget }: AddFeedFormProps) {
   const navigation = useNavigation();
   const { database } = useAppContext();
   const { formatWeight, formatAmount, formatFeed, formatDayAndTime } = useFormatter();
@@ -78,7 +77,7 @@ export function AddFeedForm({
         <ListRow
           icon={ENTRY_ICONS.feed}
           title={weighIn.feedG === null ? 'No feed yet' : formatFeed(weighIn)}
-          subtitle="Fed since this weigh-in"
+          subtitle="Since this weight"
         />
       </Card>
       <Card>
