@@ -5,6 +5,7 @@ import {
   findButton,
   findText,
   launchApp,
+  pickDateTime,
   pressButton,
   pressKeypadDigits,
   pressTab,
@@ -92,4 +93,27 @@ test('records and settings remain after a restart', async ({ page }) => {
   await expect(findText(page, '7.05 oz')).toBeVisible();
   await launchApp(page);
   await expect(findText(page, '7.05 oz')).toBeVisible();
+});
+
+test.describe('Log Weight on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 480 } });
+
+  test.beforeEach(async ({ page }) => {
+    await addBird(page);
+    await pressButton(page, 'Weigh Kestrel A');
+  });
+
+  test('Save scrolls up to the error of the weight', async ({ page }) => {
+    await pressButton(page, /Note, response/);
+    await pressButton(page, 'Done');
+    await pressButton(page, 'Save');
+    await expect(findText(page, 'Enter the weight.')).toBeInViewport();
+  });
+
+  test('Save scrolls down to the error of the time', async ({ page }) => {
+    await pickDateTime(page, /Weighed at/, '2027-01-14 23:00');
+    await pressKeypadDigits(page, '200');
+    await pressButton(page, 'Save');
+    await expect(findText(page, /in the future/)).toBeInViewport();
+  });
 });

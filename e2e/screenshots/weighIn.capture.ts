@@ -35,12 +35,27 @@ test('log weight', async ({ page }) => {
   await pressButton(page, 'Save');
   await captureScreen(page, 'weigh-in-error');
   await setFakeMode(page, 'Database', 'working');
+  await pressButton(page, 'Save and next');
+  await captureScreen(page, 'weigh-in-next');
+  await pressKeypadDigits(page, '312');
   await pressButton(page, 'Save');
+  await captureScreen(page, 'weigh-in-large-change');
+  await pressButton(page, 'Save anyway');
   await captureScreen(page, 'weigh-in-saved');
   await page.getByTestId('toast').click();
   await pressButton(page, 'Open Bracken');
   await pressButton(page, 'Add feed');
   await captureScreen(page, 'weigh-in-add-feed');
+});
+
+test('edit weight', async ({ page }) => {
+  await launchApp(page);
+  await loadSampleData(page, 'One season');
+  await pressTab(page, 'Journal');
+  await selectOption(page, 'Weight');
+  await page.getByTestId('entry-row').first().click();
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'weigh-in-edit');
 });
 
 test('log weight in pounds and ounces', async ({ page }) => {

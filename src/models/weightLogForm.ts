@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Bird } from './bird';
 import {
@@ -16,6 +16,7 @@ export interface WeightCodecs {
 }
 
 const fields = weightLogSchema.shape;
+const requiredWeightSchema = z.number('Enter the weight.').pipe(fields.weightG);
 
 export function createWeightLogFormSchema(
   { weightCodec, feedCodec }: WeightCodecs,
@@ -23,7 +24,7 @@ export function createWeightLogFormSchema(
 ) {
   return weightLogSchema.omit({ id: true, updatedAt: true }).extend({
     loggedAt: createPastTimeField(weightLog?.loggedAt ?? null),
-    weightG: createQuantityField(weightCodec, weightLog?.weightG ?? null, fields.weightG),
+    weightG: createQuantityField(weightCodec, weightLog?.weightG ?? null, requiredWeightSchema),
     feedG: createQuantityField(feedCodec, weightLog?.feedG ?? null, fields.feedG),
     foodType: createOptionalTextField(weightLog?.foodType ?? null, fields.foodType),
     note: createOptionalTextField(weightLog?.note ?? null, fields.note),
@@ -38,10 +39,11 @@ export function getWeightLogFormInput(
   { weightCodec, feedCodec }: WeightCodecs,
   birdId: string,
   weightLog: WeightLog | null,
+  now: number,
 ): WeightLogFormInput {
   return {
     birdId,
-    loggedAt: weightLog?.loggedAt ?? Date.now(),
+    loggedAt: weightLog?.loggedAt ?? now,
     weightG: formatQuantityText(weightCodec, weightLog?.weightG ?? null),
     feedG: formatQuantityText(feedCodec, weightLog?.feedG ?? null),
     foodType: weightLog?.foodType ?? '',

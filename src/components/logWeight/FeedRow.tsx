@@ -57,7 +57,7 @@ export function FeedRow(props: FeedRowProps) {
         <ListRow
           icon={ENTRY_ICONS.feed}
           title="Feed"
-          subtitle={repeatableFeed ? `Last time: ${formatFeed(repeatableFeed)}` : summary}
+          subtitle={repeatableFeed ? `Last: ${formatFeed(repeatableFeed)}` : summary}
           error={(errors.feedG ?? errors.foodType)?.message}
           trailing={repeatableFeed ? false : undefined}
           onPress={() => setIsSheetOpen(true)}

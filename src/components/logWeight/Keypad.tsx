@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsShortScreen } from '../../hooks/weights/useIsShortScreen';
 import type { KeypadKey } from '../../models/keypad';
 import { GRAMS_PER_OUNCE } from '../../models/units';
 import { useSettingsStore } from '../../stores/settingsStore';
@@ -27,8 +28,12 @@ interface KeyProps extends TouchableProps {
 
 function Key({ label, isPrimary, isWord, children, ...props }: KeyProps) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
-    <Touchable {...props} style={[styles.key, isPrimary && styles.primaryKey]}>
+    <Touchable
+      {...props}
+      style={[styles.key, isShortScreen && styles.shortKey, isPrimary && styles.primaryKey]}
+    >
       {children ?? (
         <AppText
           variant={isWord ? 'label' : 'title'}
@@ -133,6 +138,7 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: radii.md,
     backgroundColor: palette.surfaceRaised,
   },
+  shortKey: { minHeight: MIN_TOUCH_SIZE },
   primaryKey: { backgroundColor: palette.accent },
   keyLabel: { fontWeight: '600' },
 }));

@@ -26,7 +26,7 @@ export function ObservationsRow({ control }: Pick<WeightLogForm, 'control'>) {
     <>
       <ListRow
         icon="note-text-outline"
-        title="Note, response, casting"
+        title="Note, response, mutes"
         subtitle={joinDetails([
           response !== null && getResponseLabel(response),
           casting && `Casting: ${casting.toLowerCase()}`,

@@ -12,12 +12,14 @@ interface WeightKeypadProps {
   form: WeightLogForm;
   /** Where the step keys start while the field is empty. */
   previousWeightG: number | undefined;
+  /** Called after each key that edits the weight. */
+  onEdit: () => void;
   onSave: () => void;
   onSaveAndNext?: () => void;
 }
 
 /** Connects the keypad to the form's weight. It does not subscribe to the value, so a key press does not re-render it. */
-export function WeightKeypad({ form, previousWeightG, ...saveProps }: WeightKeypadProps) {
+export function WeightKeypad({ form, previousWeightG, onEdit, ...saveProps }: WeightKeypadProps) {
   const { system } = useAppContext();
   const { locale } = useFormatter();
   const { weightCodec } = useWeightCodecs();
@@ -28,6 +30,7 @@ export function WeightKeypad({ form, previousWeightG, ...saveProps }: WeightKeyp
     hasTyped.current = true;
     form.clearErrors('weightG');
     form.setValue('weightG', text, { shouldDirty: true });
+    onEdit();
   }
 
   function pressKey(key: KeypadKey) {

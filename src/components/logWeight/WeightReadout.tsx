@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsShortScreen } from '../../hooks/weights/useIsShortScreen';
 import { useTypedWeight, type WeightLogFormState } from '../../hooks/weights/useWeightLogForm';
 import { getBand } from '../../models/band';
 import type { Bird } from '../../models/bird';
@@ -16,9 +17,6 @@ import { Card } from '../ui/Card';
 import { QuantityText } from '../ui/QuantityText';
 import { BandBadge } from '../weight/BandBadge';
 import { BandGauge } from '../weight/BandGauge';
-
-/** Longer text, such as "12 lb 15.75 oz", does not fit a small phone at the display size. */
-const MAX_DISPLAY_LENGTH = 8;
 
 function getTypedParts(text: string, unit: string): QuantityPart[] {
   const { poundsText, ouncesText } = splitPoundsText(text);
@@ -39,7 +37,8 @@ function describeChange(formatter: Formatter, weightG: number | null, previousLo
 interface WeightReadoutProps {
   state: WeightLogFormState;
   bird: Bird;
-  previousLog: WeightLog | null;
+  /** Null for the bird's first weigh-in; undefined while loading or after a failed read. */
+  previousLog: WeightLog | null | undefined;
 }
 
 export function WeightReadout({ state, bird, previousLog }: WeightReadoutProps) {
@@ -48,9 +47,12 @@ export function WeightReadout({ state, bird, previousLog }: WeightReadoutProps) 
   const weightG = useTypedWeight(state);
   const band = getBand(bird);
   const parts = getTypedParts(field.value, formatter.scalarWeightUnit);
+  const isShortScreen = useIsShortScreen();
+  // "13 lb 15.75 oz" does not fit on one line at the display size.
+  const isNumberSmall = isShortScreen || formatter.weightUnit === 'lboz';
 
   return (
-    <Card style={styles.card}>
+    <Card style={isShortScreen ? styles.shortCard : styles.card}>
       <QuantityText
         testID="typed-weight"
         aria-live="polite"
@@ -60,7 +62,7 @@ export function WeightReadout({ state, bird, previousLog }: WeightReadoutProps) 
         unitVariant="title"
         color={field.value === '' ? 'textSecondary' : 'text'}
         isCentered
-        style={field.value.length > MAX_DISPLAY_LENGTH && styles.longWeight}
+        style={isNumberSmall && styles.smallNumber}
       />
       <View style={styles.feedback}>
         {fieldState.error ? (
@@ -71,19 +73,20 @@ export function WeightReadout({ state, bird, previousLog }: WeightReadoutProps) 
           <>
             {weightG !== null && <BandBadge weightG={weightG} targets={bird} />}
             <AppText variant="detail" color="textSecondary" isCentered>
-              {describeChange(formatter, weightG, previousLog)}
+              {previousLog !== undefined && describeChange(formatter, weightG, previousLog)}
             </AppText>
           </>
         )}
       </View>
-      {band && <BandGauge weightG={weightG} band={band} />}
+      {band && !isShortScreen && <BandGauge weightG={weightG} band={band} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.ms },
-  longWeight: { fontSize: 48 },
+  shortCard: { gap: 0, paddingVertical: spacing.xs, paddingHorizontal: spacing.sm },
+  smallNumber: { fontSize: 42, lineHeight: 48 },
   feedback: {
     minHeight: 28,
     flexDirection: 'row',

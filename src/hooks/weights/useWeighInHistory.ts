@@ -9,8 +9,10 @@ import { useAppContext } from '../useAppContext';
 export function useWeighInHistory({ id, birdId, loggedAt }: WeighInKey): WeighInHistory | undefined {
   const { database } = useAppContext();
   const { data, error } = useQuery({
-    queryKey: ['weighInHistory', id, birdId, loggedAt],
+    queryKey: ['weighInHistory', birdId, id, loggedAt],
     queryFn: () => loadWeighInHistory(database, { id, birdId, loggedAt }),
+    // Keeps the same bird's history on screen while `loggedAt` changes.
+    placeholderData: (history, query) => (query?.queryKey[1] === birdId ? history : undefined),
   });
   useEffect(() => {
     if (error) showErrorToast(error);

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
 import { saveWeightLog } from '../../database/weightLogRepository';
 import type { WeightLog } from '../../models/weightLog';
@@ -8,24 +8,38 @@ import {
   createWeightLogFormSchema,
   getWeightLogFormInput,
   isLargeWeightChange,
+  type WeightLogFormInput,
   type WeightLogFormValues,
 } from '../../models/weightLogForm';
 import { loadWeighInHistory } from '../../services/weighInHistory';
 import { useAppContext } from '../useAppContext';
 import { useFormSubmit } from '../useFormSubmit';
 import { useFormatter } from '../useFormatter';
+import { useNow } from '../useNow';
 
 import { useWeightCodecs } from './useWeightCodecs';
 
 /** `weightLog` is null for a new weigh-in. */
-export function useWeightLogForm(birdId: string, weightLog: WeightLog | null) {
+export function useWeightLogForm(
+  birdId: string,
+  weightLog: WeightLog | null,
+  onInvalid: (errors: FieldErrors<WeightLogFormInput>) => void,
+) {
   const { database, dialogs, system } = useAppContext();
   const { formatWeight, formatWeightChange, formatDayAndTime } = useFormatter();
   const codecs = useWeightCodecs();
+  const now = useNow();
   const [id] = useState(() => weightLog?.id ?? system.createId());
-  const [defaultValues] = useState(() => getWeightLogFormInput(codecs, birdId, weightLog));
+  const [defaultValues] = useState(() => getWeightLogFormInput(codecs, birdId, weightLog, now));
   const schema = createWeightLogFormSchema(codecs, weightLog);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+
+  // The default time follows the clock until a weight is typed, since the screen can stay open for hours.
+  useEffect(() => {
+    const isTimeFixed =
+      weightLog !== null || form.getValues('weightG') !== '' || form.getFieldState('loggedAt').isDirty;
+    if (!isTimeFixed) form.resetField('loggedAt', { defaultValue: now, keepDirty: true });
+  }, [form, weightLog, now]);
 
   async function confirmLargeChange(values: WeightLogFormValues): Promise<boolean> {
     if (values.weightG === weightLog?.weightG && values.birdId === weightLog.birdId) return true;
@@ -46,7 +60,7 @@ export function useWeightLogForm(birdId: string, weightLog: WeightLog | null) {
     return savedLog;
   }
 
-  return { id, schema, form, ...useFormSubmit({ form, confirm: confirmLargeChange, save }) };
+  return { id, schema, form, ...useFormSubmit({ form, confirm: confirmLargeChange, save, onInvalid }) };
 }
 
 export type WeightLogFormState = ReturnType<typeof useWeightLogForm>;
