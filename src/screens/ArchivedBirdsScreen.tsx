@@ -37,7 +37,7 @@ export function ArchivedBirdsScreen({ navigation }: ScreenProps<'ArchivedBirds'>
   }
 
   return (
-    <Screen title="Archived birds">
+    <Screen title="Archived Birds">
       <QueryView query={useAllBirds()}>{renderArchivedBirds}</QueryView>
     </Screen>
   );

@@ -16,7 +16,7 @@ const EDIT_TITLE = 'Edit Bird';
 
 function BirdForm({ navigation, route, bird }: Props & { bird: Bird | null }) {
   const state = useBirdForm(bird, route.params?.draft);
-  const { birdId, form, submit, saveError, allowLeave } = state;
+  const { birdId, form, submit, saveError, allowLeave, isPickingPhoto } = state;
 
   function closeAfterDeletion() {
     allowLeave();
@@ -27,7 +27,11 @@ function BirdForm({ navigation, route, bird }: Props & { bird: Bird | null }) {
     <>
       <SaveErrorBanner error={saveError} />
       {/* popTo replaces this screen when Bird Detail is not in the stack, as for a new bird. */}
-      <Button label="Save" onPress={() => submit(() => navigation.popTo('BirdDetail', { birdId }))} />
+      <Button
+        label="Save"
+        disabled={isPickingPhoto}
+        onPress={() => submit(() => navigation.popTo('BirdDetail', { birdId }))}
+      />
     </>
   );
   return (

@@ -6,13 +6,12 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { spacing } from '../../theme/tokens';
 import { showErrorToast } from '../../utils/toast';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 
 import { BirdAvatar } from './BirdAvatar';
 
-export function BirdPhotoField({ form, pickPhoto, removePhoto, isPhotoDenied }: BirdFormState) {
+export function BirdPhotoField({ form, pickPhoto, removePhoto, deniedPhotoSource }: BirdFormState) {
   const { system } = useAppContext();
   const [photoUri, photoBase64] = useWatch({ control: form.control, name: ['photoUri', 'photoBase64'] });
   return (
@@ -29,15 +28,14 @@ export function BirdPhotoField({ form, pickPhoto, removePhoto, isPhotoDenied }: 
           </ChipRow>
         </View>
       </View>
-      {isPhotoDenied && (
+      {deniedPhotoSource && (
         <Banner
           icon="camera-off-outline"
-          title="Tiercel has no access to photos or the camera"
+          title={`Tiercel has no access to the ${deniedPhotoSource}`}
           message="You can save the bird without a photo, or allow access in your device settings."
         >
-          <Button
-            isCompact
-            variant="secondary"
+          <Chip
+            isEmphasized
             label="Open settings"
             onPress={() => system.openAppSettings().catch(showErrorToast)}
           />

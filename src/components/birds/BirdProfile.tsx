@@ -5,12 +5,12 @@ import { spacing } from '../../theme/tokens';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 
-import { BirdAvatar } from './BirdAvatar';
+import { BirdPhotoButton } from './BirdPhotoButton';
 
 export function BirdProfile({ bird }: { bird: Bird }) {
   return (
     <View style={styles.profile}>
-      <BirdAvatar photoUri={bird.photoUri} size={76} />
+      <BirdPhotoButton bird={bird} size={76} />
       <View style={styles.text}>
         <AppText role="heading" variant={bird.name.length > 16 ? 'title' : 'largeTitle'}>
           {bird.name}
@@ -27,6 +27,6 @@ export function BirdProfile({ bird }: { bird: Bird }) {
 }
 
 const styles = StyleSheet.create({
-  profile: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, justifyContent: 'center' },
+  profile: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  text: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -35,6 +35,11 @@ export function useBirdForm(bird: Bird | null, draft: BirdFormInput | undefined)
     },
   });
 
+  // A second pick would be cancelled by the system, and would delete the first one's stored draft.
+  function pickPhoto(source: PhotoSource) {
+    if (!photoPick.isPending) photoPick.mutate(source);
+  }
+
   function removePhoto() {
     form.setValue('photoUri', null, { shouldDirty: true });
     form.setValue('photoBase64', null, { shouldDirty: true });
@@ -44,9 +49,10 @@ export function useBirdForm(bird: Bird | null, draft: BirdFormInput | undefined)
     birdId,
     form,
     ...submission,
-    pickPhoto: photoPick.mutate,
+    pickPhoto,
     removePhoto,
-    isPhotoDenied: photoPick.data?.status === 'denied',
+    isPickingPhoto: photoPick.isPending,
+    deniedPhotoSource: photoPick.data?.status === 'denied' ? photoPick.variables : undefined,
   };
 }
 

@@ -132,6 +132,14 @@ describe('editing', () => {
     expect(await getBird(database, BIRD_ID)).toMatchObject({ name: 'Pip', targetMinG: 190, targetMaxG: 205 });
   });
 
+  it('keeps the typed text when the database cannot be read during Save', async () => {
+    const { fakes } = await editBird();
+    await enterText('Name', 'Pip');
+    fakes.databaseControl.mode = 'reads fail';
+    await pressButton('Save');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pip');
+  });
+
   it('returns to Bird Detail with the change', async () => {
     await editBird();
     await enterText('Name', 'Pip');
@@ -186,6 +194,28 @@ describe('photo', () => {
     expect(screen.getByText(/save the bird without a photo/)).toBeOnTheScreen();
     await pressButton('Save');
     expect(await listBirds(database)).toMatchObject([{ photoUri: null }]);
+  });
+
+  it('ignores a second tap while the picker is open', async () => {
+    const { fakes } = await fillNewBird();
+    fakes.photoPicker.pickPhoto = jest.fn(() => new Promise(() => undefined));
+    await pressButton('Camera');
+    await pressButton('Camera');
+    expect(fakes.photoPicker.pickPhoto).toHaveBeenCalledTimes(1);
+  });
+
+  it('disables Save until the picked photo is encoded', async () => {
+    const { fakes } = await fillNewBird();
+    fakes.photoPicker.pickPhoto = () => new Promise(() => undefined);
+    await pressButton('Gallery');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('opens the saved photo from Bird Detail', async () => {
+    await editBirdWithPhoto();
+    await pressButton('Back');
+    await pressButton('View photo');
+    expect(screen.getByLabelText('Photo of Kestrel A')).toBeOnTheScreen();
   });
 
   it('restores the form and the photo after the process dies during a pick', async () => {
