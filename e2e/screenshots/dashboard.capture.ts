@@ -1,4 +1,4 @@
-import { launchApp, loadSampleData, pressTab, selectOption, setFakeMode } from '../actions';
+import { launchApp, loadSampleData, pressButton, pressTab, selectOption, setFakeMode } from '../actions';
 import { test } from '../fixtures';
 
 import { captureScreen, captureScreenEnd } from './captureScreen';
@@ -7,10 +7,14 @@ test('dashboard and settings', async ({ page }) => {
   await launchApp(page);
   await captureScreen(page, 'dashboard-empty');
   await loadSampleData(page, 'One season');
+  await captureScreen(page, 'dashboard-backup-prompt');
+  await pressButton(page, 'Dismiss');
   await captureScreen(page, 'dashboard-filled');
   await pressTab(page, 'Settings');
   await captureScreen(page, 'settings');
   await selectOption(page, 'lb + oz');
+  await page.getByRole('radio', { name: 'Dark' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-display');
   await captureScreenEnd(page, 'settings-end');
   await loadSampleData(page, 'Long text');
   await pressTab(page, 'Dashboard');

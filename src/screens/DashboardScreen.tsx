@@ -71,7 +71,10 @@ export function DashboardScreen() {
   return (
     <>
       <TabScrollView>
-        <TabHeader overline={formatLongDate(today)} title={getTitle(query.data)} />
+        <TabHeader
+          overline={formatLongDate(today)}
+          title={getTitle(query.isError ? undefined : query.data)}
+        />
         <QueryView query={query}>{(dashboard) => <DashboardContent {...dashboard} />}</QueryView>
       </TabScrollView>
       <QuickActions />

@@ -2,8 +2,9 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { IconTile } from '../ui/IconTile';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 type SegmentedRowProps<Value> = ComponentProps<typeof SegmentedControl<Value>> & { icon: IconName };
@@ -13,7 +14,8 @@ export function SegmentedRow<Value>({ icon, ...controlProps }: SegmentedRowProps
   return (
     <View style={styles.row}>
       <View style={styles.label}>
-        <ListRow icon={icon} title={controlProps.label} />
+        <IconTile name={icon} />
+        <AppText variant="bodyStrong">{controlProps.label}</AppText>
       </View>
       <SegmentedControl {...controlProps} style={styles.control} />
     </View>
@@ -22,6 +24,13 @@ export function SegmentedRow<Value>({ icon, ...controlProps }: SegmentedRowProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  label: { flexGrow: 1, flexBasis: 124 },
+  label: {
+    flexGrow: 1,
+    minWidth: 124,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    paddingVertical: spacing.sm,
+  },
   control: { flexGrow: 1, flexBasis: 184, marginVertical: spacing.xs },
 });
