@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { unparse } from 'papaparse';
 
 import { createMemoryFile } from '../../../../dev/fakes/fakeFiles';
@@ -18,17 +18,20 @@ async function createXlsxFile(rowsBySheetName: Record<string, WorkbookValue[][]>
   return createMemoryFile('log.xlsx', await createWorkbookBytes(rowsBySheetName));
 }
 
-/** For XML that write-excel-file does not produce. Style 1 is a built-in date, and style 2 a number with a unit. */
-function createRawXlsxFile(rowsXml: string, { stringsXml = '', date1904 = 0 } = {}) {
+/** For XML that write-excel-file does not produce. Style 1 is a built-in date, and style 2 has `formatCode`. */
+function createRawXlsxFile(
+  rowsXml: string,
+  { stringsXml = '', date1904 = 0, mergedRange = '', formatCode = '0' } = {},
+) {
   const relationships = ['worksheet', 'sharedStrings', 'styles'].map(
     (kind) => `<Relationship Id="${kind}" Type="relationships/${kind}" Target="/xl/${kind}.xml"/>`,
   );
   const parts = {
     'xl/_rels/workbook.xml.rels': `<Relationships>${relationships.join('')}</Relationships>`,
     'xl/workbook.xml': `<x:workbook><x:workbookPr date1904="${date1904}"/><x:sheet name="Log" r:id="worksheet"/></x:workbook>`,
-    'xl/worksheet.xml': `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`,
+    'xl/worksheet.xml': `<worksheet><sheetData>${rowsXml}</sheetData><mergeCell ref="${mergedRange}"/></worksheet>`,
     'xl/sharedStrings.xml': `<sst>${stringsXml}</sst>`,
-    'xl/styles.xml': `<styleSheet><numFmt numFmtId="164" formatCode="0 &quot;gms&quot;"/>
+    'xl/styles.xml': `<styleSheet><numFmt numFmtId="164" formatCode="${formatCode}"/>
       <cellStyleXfs><xf numFmtId="14"/></cellStyleXfs>
       <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
   };
@@ -113,7 +116,8 @@ describe('XLSX', () => {
   it.each([
     ['a built-in date format', '<c s="1"><v>46035</v></c>', '2026-01-13'],
     ['an ISO date', '<c t="d"><v>2026-01-13T00:00:00Z</v></c>', '2026-01-13'],
-    ['a number format with a unit', '<c s="2"><v>948</v></c>', 948],
+    ['an uncalculated formula', '<c><f>1230-282</f><v></v></c>', '=1230-282'],
+    ['inline text and a value', '<c t="inlineStr"><v>948</v><is><t>948</t></is></c>', '948'],
     ['a formula', '<c><f>A1*2</f><v>946.50000000000011</v></c>', 946.5],
     ['an error', '<c t="e"><v>#DIV/0!</v></c>', '#DIV/0!'],
     ['inline text', '<c t="inlineStr"><is><t>a_x000D_b &amp; _x005F_x0041_</t></is></c>', 'a\rb & _x0041_'],
@@ -124,6 +128,34 @@ describe('XLSX', () => {
     expect((await readWorkbook(file)).suggestedSheet.dataRows).toEqual([
       { lineNumber: 1, cells: [1, expected] },
     ]);
+  });
+
+  it.each([
+    ['0 &quot;gms&quot;', '948 g'],
+    ['General\\ \\g', '948 g'],
+    ['# ?/8&quot; oz&quot;', '948 oz'],
+    ['0.000,&quot; kg&quot;', 948],
+    ['0&quot; days&quot;', 948],
+  ])('reads 948 in the number format %s as %j', async (formatCode, expected) => {
+    const file = createRawXlsxFile('<row><c><v>1</v></c><c s="2"><v>948</v></c></row>', { formatCode });
+    expect((await readWorkbook(file)).suggestedSheet.dataRows[0]?.cells).toEqual([1, expected]);
+  });
+
+  it.each([
+    ['repeats a merged date', 'A1:A2', '<c r="B2"><v>940</v></c>', ['2026-01-13', 940]],
+    ['does not repeat a merged weight', 'B1:B2', '<c s="1"><v>46036</v></c>', ['2026-01-14', '']],
+  ])('%s', async (_description, mergedRange, cellXml, expected) => {
+    const rowsXml = `<row><c s="1"><v>46035</v></c><c><v>948</v></c></row><row>${cellXml}</row>`;
+    const { suggestedSheet } = await readWorkbook(createRawXlsxFile(rowsXml, { mergedRange }));
+    expect(suggestedSheet.dataRows[1]?.cells).toEqual(expected);
+  });
+
+  it('suggests a visible sheet before a hidden one', async () => {
+    const rows = [HEADER.split(','), ['2026-01-13', 948]];
+    const parts = unzipSync(await createWorkbookBytes({ Old: rows, Log: rows }));
+    const xml = strFromU8(parts['xl/workbook.xml']!).replace('name="Old"', 'name="Old" state="hidden"');
+    const file = createMemoryFile('log.xlsx', zipSync({ ...parts, 'xl/workbook.xml': strToU8(xml) }));
+    expect((await readWorkbook(file)).suggestedSheet.name).toBe('Log');
   });
 
   it('reads the 1904 date system', async () => {

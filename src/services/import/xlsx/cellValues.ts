@@ -1,11 +1,19 @@
+import { UNITS_BY_WORD } from '../../../models/import/parseAmount';
 import { SECONDS_PER_DAY } from '../../../models/import/parseTime';
 import type { Cell } from '../../../models/import/sheet';
+
+/** What a number format adds to a cell's value. */
+export interface CellStyle {
+  isDate: boolean;
+  /** The unit that a format such as `0" g"` displays. */
+  unit: string | undefined;
+}
 
 /** What a workbook's cells refer to. */
 export interface WorkbookTables {
   sharedStrings: string[];
   /** By style index. */
-  isDateStyle: boolean[];
+  styles: CellStyle[];
   uses1904Dates: boolean;
 }
 
@@ -18,6 +26,8 @@ const DATE_FORMAT_ID_RANGES = [
 ] as const;
 /** Quoted and escaped text, padding, colours and locales, and fractions of a second. */
 const FORMAT_LITERAL_PATTERN = /"[^"]*"|[\\_*].|\[[^\]]*\]|\.0+/g;
+/** One number, then one word. A comma after the digits would display the value divided by 1,000. */
+const UNIT_FORMAT_PATTERN = /^(?:general|[#0?,./ ]*[#0?](?:\/\d+)?) *([a-z]+)\.? *(?:;|$)/;
 
 const EPOCH_1900 = Date.UTC(1899, 11, 30);
 const EPOCH_1904 = Date.UTC(1904, 0, 1);
@@ -26,11 +36,16 @@ const MAX_SERIAL = 2_958_465;
 /** Excel keeps 15 significant digits; the rest is binary noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-export function isDateFormat(formatId: number, formatCode: string | undefined): boolean {
+function isDateFormat(formatId: number, formatCode: string | undefined): boolean {
   if (formatCode === undefined)
     return DATE_FORMAT_ID_RANGES.some(([min, max]) => formatId >= min && formatId <= max);
   const tokens = formatCode.replace(FORMAT_LITERAL_PATTERN, '');
   return /[dmyhs]/i.test(tokens) && !/[0#?]/.test(tokens);
+}
+
+export function parseNumberFormat(formatId: number, formatCode: string | undefined): CellStyle {
+  const [, word = ''] = UNIT_FORMAT_PATTERN.exec(formatCode?.replace(/["\\]/g, '').toLowerCase() ?? '') ?? [];
+  return { isDate: isDateFormat(formatId, formatCode), unit: UNITS_BY_WORD.get(word) };
 }
 
 /** Decodes "_x000D_", which is how XLSX text holds a character that XML cannot. */
@@ -63,8 +78,9 @@ export function convertCellValue(
   if (type !== 'n') return decodeXlsxText(text).trim();
 
   const value = Number(text);
-  const isDate = tables.isDateStyle[styleIndex] && value >= 0 && value <= MAX_SERIAL;
-  return isDate
-    ? formatSerialDate(value, tables.uses1904Dates)
-    : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  const style = tables.styles[styleIndex];
+  if (style?.isDate && value >= 0 && value <= MAX_SERIAL)
+    return formatSerialDate(value, tables.uses1904Dates);
+  const roundedValue = Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  return style?.unit ? `${roundedValue} ${style.unit}` : roundedValue;
 }

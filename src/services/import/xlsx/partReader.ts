@@ -84,7 +84,7 @@ export function createPartReader(bytes: Uint8Array, onProgress?: ProgressListene
   let parsedBytes = 0;
 
   return async (path, handlers) => {
-    const entry = entries.find(({ name }) => name === path);
+    const entry = entries.find(({ name }) => name.toLowerCase() === path.toLowerCase());
     if (entry === undefined) throw new Error(`Archive has no part ${path}`);
     const parser = createParser(handlers);
     const decoder = new TextDecoder();

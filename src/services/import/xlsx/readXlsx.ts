@@ -2,7 +2,7 @@ import { UserFacingError } from '../../../models/errors';
 import type { Sheet } from '../../../models/import/sheet';
 import type { ProgressListener } from '../../bulkJob';
 
-import { decodeXlsxText, isDateFormat } from './cellValues';
+import { type CellStyle, decodeXlsxText, parseNumberFormat } from './cellValues';
 import { createPartReader, type PartReader } from './partReader';
 import { readSheetRows } from './readSheetRows';
 
@@ -19,8 +19,9 @@ async function readRelationships(readPart: PartReader) {
   return relationships;
 }
 
+/** Hidden sheets come last, so that a visible one is suggested first. */
 async function readSheetList(readPart: PartReader) {
-  const sheetEntries: { name: string; relationshipId?: string }[] = [];
+  const sheetEntries: { name: string; relationshipId?: string; isHidden: boolean }[] = [];
   let uses1904Dates = false;
   await readPart('xl/workbook.xml', {
     onOpenTag(name, attributes) {
@@ -28,10 +29,12 @@ async function readSheetList(readPart: PartReader) {
         uses1904Dates = ['1', 'true'].includes(attributes.date1904);
       } else if (name === 'sheet') {
         const relationshipId = Object.entries(attributes).find(([key]) => key.endsWith(':id'))?.[1];
-        sheetEntries.push({ name: attributes.name ?? '', relationshipId });
+        const isHidden = (attributes.state ?? 'visible') !== 'visible';
+        sheetEntries.push({ name: attributes.name ?? '', relationshipId, isHidden });
       }
     },
   });
+  sheetEntries.sort((first, second) => Number(first.isHidden) - Number(second.isHidden));
   return { sheetEntries, uses1904Dates };
 }
 
@@ -51,19 +54,19 @@ async function readSharedStrings(readPart: PartReader, path: string): Promise<st
   return sharedStrings;
 }
 
-async function readDateStyles(readPart: PartReader, path: string): Promise<boolean[]> {
+async function readStyles(readPart: PartReader, path: string): Promise<CellStyle[]> {
   const formatCodesById = new Map<string | undefined, string | undefined>();
-  const isDateStyle: boolean[] = [];
+  const styles: CellStyle[] = [];
   let isInCellStyles = false;
   await readPart(path, {
     onOpenTag(name, { numFmtId, formatCode }) {
       if (name === 'numFmt') formatCodesById.set(numFmtId, formatCode);
       if (name === 'cellXfs') isInCellStyles = true;
       if (name === 'xf' && isInCellStyles)
-        isDateStyle.push(isDateFormat(Number(numFmtId), formatCodesById.get(numFmtId)));
+        styles.push(parseNumberFormat(Number(numFmtId), formatCodesById.get(numFmtId)));
     },
   });
-  return isDateStyle;
+  return styles;
 }
 
 async function readSheets(readPart: PartReader): Promise<Sheet[]> {
@@ -73,7 +76,7 @@ async function readSheets(readPart: PartReader): Promise<Sheet[]> {
   const stylesPath = relationships.find(({ kind }) => kind === 'styles')?.path;
   const tables = {
     sharedStrings: stringsPath === undefined ? [] : await readSharedStrings(readPart, stringsPath),
-    isDateStyle: stylesPath === undefined ? [] : await readDateStyles(readPart, stylesPath),
+    styles: stylesPath === undefined ? [] : await readStyles(readPart, stylesPath),
     uses1904Dates,
   };
 
