@@ -1,10 +1,8 @@
 import type { z } from 'zod';
 
-import { CASTINGS, MUTES } from '../weightLog';
-
 import { type Amount, type AmountFormat, parseAmount } from './parseAmount';
 import { type DateOrder, parseDate, type ParsedDate } from './parseDate';
-import { parseCasting, parseMutes, parseResponse } from './parseObservations';
+import { parseResponse } from './parseObservations';
 import { parseTime } from './parseTime';
 import { type Cell, isBlankCell } from './sheet';
 
@@ -36,9 +34,10 @@ export function readAmount(label: string, cell: Cell, format: AmountFormat, rule
 export function readDate(cell: Cell, order: DateOrder): ParsedDate {
   const date = parseDate(cell, order);
   if (date !== null) return date;
-  const cause = parseDate(cell, order === 'dmy' ? 'mdy' : 'dmy')
-    ? `The other dates have the ${order === 'dmy' ? 'day' : 'month'} first.`
-    : 'Write a real date with its year, such as 13 Oct 2026.';
+  const cause =
+    order !== 'ymd' && parseDate(cell, order === 'dmy' ? 'mdy' : 'dmy')
+      ? `The other dates have the ${order === 'dmy' ? 'day' : 'month'} first.`
+      : 'Write a real date with its year, such as 13 Oct 2026.';
   throw new InvalidCellError('Date', cell, cause);
 }
 
@@ -59,12 +58,6 @@ export const readTime = createOptionalReader(
   'Write a time, such as 07:30 or 2pm.',
 );
 export const readResponse = createOptionalReader('Response', parseResponse, 'Write a number from 1 to 5.');
-export const readCasting = createOptionalReader(
-  'Casting',
-  parseCasting,
-  `Write one of ${CASTINGS.join(', ')}.`,
-);
-export const readMutes = createOptionalReader('Mutes', parseMutes, `Write one of ${MUTES.join(', ')}.`);
 
 /** A log repeats most of its values, so each distinct cell is parsed and validated once. */
 export function memoizeReader<Value>(read: (cell: Cell) => Value): (cell: Cell) => Value {

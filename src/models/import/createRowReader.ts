@@ -5,9 +5,7 @@ import {
   InvalidCellError,
   memoizeReader,
   readAmount,
-  readCasting,
   readDate,
-  readMutes,
   readResponse,
   readTime,
   validateValue,
@@ -16,6 +14,7 @@ import { type Column, type ColumnRole, getColumnName } from './columns';
 import { type AmountUnit, isAmount, parseBareNumber, UNITS_BY_WORD } from './parseAmount';
 import { convertToTimestamp, type DateOrder } from './parseDate';
 import type { DecimalSeparator } from './parseNumber';
+import { OBSERVATION_PARSERS, parseCasting, parseMutes } from './parseObservations';
 import { type Cell, isBlankCell, normalizeCell, type SheetRow } from './sheet';
 import type { TimePrecision, WeightRow } from './weightRow';
 
@@ -32,6 +31,8 @@ export type RowReader = (row: SheetRow) => WeightRow | null;
 
 /** "70g quail" or "2 oz of rabbit". */
 const MEAL_PATTERN = /^([\d.,/¼½¾ ]+(?:g|grams?|oz))\.?\s+(?:of )?(\p{L}.*)$/iu;
+const NO_FEED_PATTERN = /^(?:nil|none|nothing|fast(?:ed| day)?|nichts|keine?|rien)$/i;
+const POUNDS_AND_OUNCES_TITLE_PATTERN = /\b(?:lbs?|pounds)\b.*\b(?:ozs?|ounces)\b/i;
 
 function getCell({ cells }: SheetRow, column: Column | undefined): Cell {
   return (column && cells[column.index]) ?? '';
@@ -57,21 +58,31 @@ function createColumnReader<Value>(
   return (row: SheetRow) => readCell(getCell(row, column));
 }
 
+/** Returns the number in a cell of a pounds or an ounces column, which may repeat the unit. */
+function removeUnit(cell: Cell): string {
+  return isBlankCell(cell) ? '0' : String(cell).replace(/ ?(?:lb|oz)s?$/i, '');
+}
+
 function createWeightReader(columns: readonly Column[], weightColumn: Column, format: SheetFormat) {
   const poundsColumn = findColumn(columns, 'pounds');
   const unitColumn = findColumn(columns, 'unit');
   const amountFormat = { ...format, unit: weightColumn.header.unit ?? format.weightUnit };
   const label = weightColumn.role === 'birdWeight' ? getColumnName(weightColumn) : 'Weight';
-  const readWeight = memoizeReader((cell) =>
-    isBlankCell(cell) ? null : readAmount(label, cell, amountFormat, weightLogSchema.shape.weightG),
-  );
+  // "1.15" under "lb.oz" is more likely 1 lb 15 oz than 1.15 lb.
+  const mayJoinUnits = amountFormat.unit === 'lb' && POUNDS_AND_OUNCES_TITLE_PATTERN.test(weightColumn.title);
+  const readWeight = memoizeReader((cell) => {
+    if (isBlankCell(cell)) return null;
+    if (mayJoinUnits && !Number.isInteger(parseBareNumber(cell)?.value ?? 0))
+      throw new InvalidCellError(label, cell, 'Write both units, such as 2 lb 1 oz.');
+    return readAmount(label, cell, amountFormat, weightLogSchema.shape.weightG);
+  });
 
   return (row: SheetRow) => {
     const cell = getCell(row, weightColumn);
     const pounds = getCell(row, poundsColumn);
     const unit = getCell(row, unitColumn);
     if (poundsColumn && !(isBlankCell(pounds) && isBlankCell(cell))) {
-      return readWeight(`${pounds || 0} lb ${cell || 0} oz`);
+      return readWeight(`${removeUnit(pounds)} lb ${removeUnit(cell)} oz`);
     }
     if (!unitColumn || isBlankCell(unit) || parseBareNumber(cell) === null) return readWeight(cell);
     if (!UNITS_BY_WORD.has(normalizeCell(unit)))
@@ -83,8 +94,11 @@ function createWeightReader(columns: readonly Column[], weightColumn: Column, fo
 function createMealReader(columns: readonly Column[], format: SheetFormat) {
   const feedColumn = findColumn(columns, 'feed');
   const amountFormat = { ...format, unit: feedColumn?.header.unit ?? format.feedUnit };
-  const readFeedG = (cell: Cell) =>
-    isBlankCell(cell) ? null : readAmount('Feed', cell, amountFormat, weightLogSchema.shape.feedG).grams;
+  function readFeedG(cell: Cell) {
+    if (isBlankCell(cell)) return null;
+    if (NO_FEED_PATTERN.test(String(cell))) return 0;
+    return readAmount('Feed', cell, amountFormat, weightLogSchema.shape.feedG).grams;
+  }
   const readFoodType = (cell: Cell) => validateValue('Food', cell, String(cell) || null, labelSchema);
 
   /** Splits a cell that holds both the amount and the food. Returns null for any other cell. */
@@ -112,15 +126,21 @@ function createMealReader(columns: readonly Column[], format: SheetFormat) {
   };
 }
 
+/** True for any text in a note column, and for a casting or mutes that is not one of the form's choices. */
+function isNoteText(cell: Cell, { role }: Column): boolean {
+  if (role !== 'casting' && role !== 'mutes') return cell !== '';
+  return !isBlankCell(cell) && OBSERVATION_PARSERS[role](cell) === null;
+}
+
 /** Joins the note columns, one a line. Text from any but the main one follows its column's title. */
 function createNoteReader(columns: readonly Column[]) {
-  const noteColumns = columns.filter(({ role }) => role === 'note');
+  const noteColumns = columns.filter(({ role }) => role === 'note' || role === 'casting' || role === 'mutes');
   const mainColumn = noteColumns.find(({ header }) => header.topic === 'note');
   return (row: SheetRow) => {
     let note = '';
     for (const column of noteColumns) {
       const cell = getCell(row, column);
-      if (cell === '') continue;
+      if (!isNoteText(cell, column)) continue;
       const prefix = column.title === '' || column === mainColumn ? '' : `${column.title}: `;
       note += `${note && '\n'}${prefix}${cell}`;
     }
@@ -155,8 +175,8 @@ export function createRowReader(
     meal: createMealReader(columns, format),
     note: createNoteReader(columns),
     response: createColumnReader(columns, 'response', readResponse),
-    casting: createColumnReader(columns, 'casting', readCasting),
-    mutes: createColumnReader(columns, 'mutes', readMutes),
+    casting: createColumnReader(columns, 'casting', parseCasting),
+    mutes: createColumnReader(columns, 'mutes', parseMutes),
   };
 
   return (row) => {
@@ -165,11 +185,14 @@ export function createRowReader(
     const date = read.date(row);
     const secondOfDay = read.time(row) ?? date.secondOfDay;
     const loggedAt = convertToTimestamp(date, secondOfDay, now);
+    // The schema is slow to apply to every row, and accepts any time from 1970 until now.
+    if (loggedAt < 0 || loggedAt > now)
+      validateValue('Date', getCell(row, dateColumn), loggedAt, pastTimestampSchema);
     const { feedG, foodType } = read.meal(row);
     return {
       lineNumber: row.lineNumber,
       birdName: titledName || read.birdName(row),
-      loggedAt: validateValue('Date', getCell(row, dateColumn), loggedAt, pastTimestampSchema),
+      loggedAt,
       timePrecision: getTimePrecision(secondOfDay),
       weightG: weight.grams,
       resolutionG: weight.resolutionG,

@@ -1,5 +1,6 @@
 import type { Column } from './columns';
 import { detectRoles } from './detectRoles';
+import { joinSplitColumns } from './joinSplitColumns';
 import { isAmount, UNITS_BY_WORD } from './parseAmount';
 import { isDate } from './parseDate';
 import { parseHeader } from './parseHeader';
@@ -13,6 +14,7 @@ export interface Layout {
   columns: Column[];
   /** The length of the shortest data row. It exceeds the column count if a delimiter ends every row. */
   fieldCount: number;
+  isCommaSeparated: boolean;
 }
 
 /** A header is looked for in this many rows. */
@@ -115,16 +117,19 @@ function collectSamples(rows: readonly SheetRow[], columnIndex: number): Cell[] 
 }
 
 /** Finds the table in a sheet, and detects what each of its columns holds. */
-export function detectLayout({ rows }: Sheet): Layout {
+export function detectLayout({ rows, isCommaSeparated = false }: Sheet): Layout {
   const { headerIndex, dataIndex } = findTableStart(rows);
   const headerRow = rows[headerIndex] ?? null;
   const rowBelow = rows[dataIndex];
   const subheaderRow = headerRow && rowBelow && isSubheaderRow(rowBelow) ? rowBelow : undefined;
-  const dataRows = rows.slice(subheaderRow ? dataIndex + 1 : dataIndex);
+  const bodyRows = rows.slice(subheaderRow ? dataIndex + 1 : dataIndex);
 
-  const titles = headerRow
-    ? readTitles(headerRow, rows[headerIndex - 1], subheaderRow)
-    : Array<string>(dataRows.reduce((width, { cells }) => Math.max(width, cells.length), 0)).fill('');
+  const { titles, rows: dataRows } = joinSplitColumns({
+    titles: headerRow
+      ? readTitles(headerRow, rows[headerIndex - 1], subheaderRow)
+      : Array<string>(bodyRows.reduce((width, { cells }) => Math.max(width, cells.length), 0)).fill(''),
+    rows: bodyRows,
+  });
   const columns = titles.map((title, index): Column => ({
     index,
     title,
@@ -133,5 +138,5 @@ export function detectLayout({ rows }: Sheet): Layout {
     role: 'ignored',
   }));
   const fieldCount = dataRows.reduce((count, { cells }) => Math.min(count, cells.length), Infinity);
-  return { headerRow, dataRows, columns: detectRoles(columns), fieldCount };
+  return { headerRow, dataRows, columns: detectRoles(columns), fieldCount, isCommaSeparated };
 }

@@ -1,11 +1,9 @@
 import type { Column, ColumnRole } from './columns';
 import { isAmount } from './parseAmount';
 import { isDate } from './parseDate';
-import { parseCasting, parseMutes, parseResponse } from './parseObservations';
+import { OBSERVATION_PARSERS } from './parseObservations';
 import { parseTime } from './parseTime';
 import type { Cell } from './sheet';
-
-const OBSERVATION_PARSERS = { response: parseResponse, casting: parseCasting, mutes: parseMutes };
 
 /** True when at least half of the samples satisfy `predicate`. */
 function hasMostly({ samples }: Column, predicate: (cell: Cell) => boolean): boolean {
@@ -34,7 +32,7 @@ function findDateColumn(columns: readonly Column[]): Column | undefined {
 
 /** "Feed" and "Food" can each title the amount or the type. A unit decides, or else the first with numbers. */
 function isFeedAmount(column: Column, columns: readonly Column[]): boolean {
-  if (column.header.unit !== null) return true;
+  if (column.header.unit !== null || (column.header.isReading && hasAmounts(column))) return true;
   const rivals = columns.filter(
     ({ header }) => header.topic === 'feed' && header.qualifier === column.header.qualifier,
   );
@@ -51,7 +49,8 @@ function getTitledRole(column: Column, columns: readonly Column[]): ColumnRole {
     case 'casting':
     case 'mutes': {
       const isOwnWording = !hasMostly(column, (cell) => OBSERVATION_PARSERS[topic](cell) !== null);
-      return isOwnWording && column.samples.length > 0 ? 'note' : topic;
+      const isOutOfTen = /\b10\b/.test(column.title);
+      return isOutOfTen || (isOwnWording && column.samples.length > 0) ? 'note' : topic;
     }
     case 'bird':
     case 'time':
@@ -64,6 +63,12 @@ function getTitledRole(column: Column, columns: readonly Column[]): ColumnRole {
   }
 }
 
+/** A name is capitalised unless the whole title is lower case: "Weight with bells" names no bird. */
+function hasBirdNameInTitle({ title, header: { qualifier, isReading, topic } }: Column): boolean {
+  const isDescription = topic === 'weight' && /^\p{Lu}/u.test(title) && /^\p{Ll}/u.test(qualifier);
+  return /\p{L}/u.test(qualifier) && !isReading && !isDescription;
+}
+
 function detectWeightRoles(columns: readonly Column[], hasBirdColumn: boolean): [Column, ColumnRole][] {
   const titled = columns.filter(({ header }) => header.topic === 'weight');
   const plainlyTitled = titled.filter(hasPlainTitle);
@@ -71,7 +76,12 @@ function detectWeightRoles(columns: readonly Column[], hasBirdColumn: boolean): 
   const ounces = columns.find(({ index, header }) => index - 1 === pounds?.index && header.unit === 'oz');
   // With fractional pounds, the two columns are the same weight in two units.
   const isSplitWeight = ounces?.samples.every((cell) => !(parseFloat(String(cell)) >= 16));
-  if (pounds && ounces && isSplitWeight && pounds.samples.every((cell) => /^\d+$/.test(String(cell)))) {
+  if (
+    pounds &&
+    ounces &&
+    isSplitWeight &&
+    pounds.samples.every((cell) => /^\d+( ?lbs?)?$/i.test(String(cell)))
+  ) {
     return [
       [pounds, 'pounds'],
       [ounces, 'weight'],
@@ -80,8 +90,8 @@ function detectWeightRoles(columns: readonly Column[], hasBirdColumn: boolean): 
 
   const unrecognised = columns.filter((column) => column.header.topic === null && hasAmounts(column));
   const candidates = titled.length > 0 ? titled : unrecognised;
-  const areBirdNames = candidates.every(({ header }) => /\p{L}/u.test(header.qualifier) && !header.isReading);
-  if (areBirdNames && !hasBirdColumn) return candidates.map((column) => [column, 'birdWeight']);
+  if (!hasBirdColumn && candidates.every(hasBirdNameInTitle))
+    return candidates.map((column) => [column, 'birdWeight']);
 
   const weight = findSoleCandidate(
     plainlyTitled.filter(({ samples }) => samples.length > 0),
@@ -112,6 +122,9 @@ function removeRepeatedRoles(columns: readonly Column[]): Column[] {
     const rivals = columns.filter((other) => other.role === role);
     // One feed column does not say which of several birds ate.
     const isUnattributable = birdNames.length > 1 && role !== 'date' && role !== 'time';
+    // Neither "AM feed" nor "PM feed" is the whole ration.
+    if (role === 'feed' && !isUnattributable && rivals.length > 1 && !rivals.some(hasPlainTitle))
+      return { ...column, role: 'note' };
     const isKept = !isUnattributable && column === (rivals.find(hasPlainTitle) ?? rivals[0]);
     return isKept ? column : { ...column, role: 'ignored' };
   });

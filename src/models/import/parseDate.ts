@@ -2,7 +2,8 @@ import { convertDayFraction, parseTime, SECONDS_PER_DAY } from './parseTime';
 import { type Cell, normalizeCell } from './sheet';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+/** Only a column's title gives 'ymd', which is for a two-digit year: "26-10-13". */
+export type DateOrder = (typeof DATE_ORDERS)[number] | 'ymd';
 
 export interface ParsedDate {
   year: number;
@@ -32,14 +33,17 @@ const MONTH_NAMES = [
 ].map((names) => names.split(' '));
 
 const WEEKDAY_PATTERN = /\(?\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\b\)?[.,]*/;
-const FILLER_PATTERN = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|de|at)\b/g;
+const FILLER_PATTERN = /(\d)(?:st|nd|rd|th|er)\b|\b(?:of|de|at|um|le)\b|\ba (?=\d)/g;
+/** German and French. "mar" is also a month. */
+const LEADING_WEEKDAY_PATTERN =
+  /^(?:mo|di|mi|do|fr|sa|so|\w+tag|mittwoch|lun|mar|mer|jeu|ven|sam|dim|\w+di|dimanche)[., ]+/;
 /** Three numbers or words, then the rest of the cell. */
 const DATE_PATTERN =
   /^(\d{1,4}(?!\d)|[a-z]{3,})[-/.,年 ]*(\d{1,2}(?!\d)|[a-z]{3,})[-/.,月'’ ]*(\d{1,4})(?![\d:])[.日]?(?:(?:t|[-,@ ]+)(.+))?$/;
 const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[.,]0+|[t ](.+))?$/;
 /** Spreadsheet serial numbers from 1954 to 2091, which no valid weight resembles. */
 const SERIAL_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
-const ZONE_PATTERN = /^(.*:.*?) ?(?:z|utc|gmt|(?:utc|gmt)?([+-])(0\d|1[0-4]):?([0-5]\d)?)$/;
+const ZONE_PATTERN = /^(.*:.*?) ?(?:z|utc|gmt|(?:utc|gmt)?([+-])(1[0-4]|0?\d):?([0-5]\d)?)$/;
 
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const CENTURY_PIVOT_YEAR = 50;
@@ -85,19 +89,24 @@ function convertSerialDate(serial: number): ParsedDate {
   };
 }
 
-/** Parses a date with an optional time. `order` applies only to a date such as "03/04/2026". */
-export function parseDate(cell: Cell, order: DateOrder): ParsedDate | null {
-  const text = normalizeCell(cell).replace(WEEKDAY_PATTERN, '').replace(FILLER_PATTERN, '$1').trim();
+function parseDateText(text: string, order: DateOrder): ParsedDate | null {
   if (SERIAL_PATTERN.test(text)) return convertSerialDate(Number(text.replace(',', '.')));
 
   const [, first, second, third, timeText] = COMPACT_PATTERN.exec(text) ?? DATE_PATTERN.exec(text) ?? [];
   if (first === undefined || second === undefined || third === undefined) return null;
-  if (/^\d{4}$/.test(first)) return createDate(first, second, third, timeText);
+  if (order === 'ymd' || /^\d{4}$/.test(first)) return createDate(first, second, third, timeText);
 
   const isMonthFirst = /^[a-z]/.test(first) || (order === 'mdy' && /^\d/.test(second));
   return isMonthFirst
     ? createDate(third, first, second, timeText)
     : createDate(third, second, first, timeText);
+}
+
+/** Parses a date with an optional time. `order` applies only to a date such as "03/04/2026". */
+export function parseDate(cell: Cell, order: DateOrder): ParsedDate | null {
+  const text = normalizeCell(cell).replace(WEEKDAY_PATTERN, '').replace(FILLER_PATTERN, '$1').trim();
+  const dateText = text.replace(LEADING_WEEKDAY_PATTERN, '');
+  return parseDateText(dateText, order) ?? (dateText === text ? null : parseDateText(text, order));
 }
 
 export function isDate(cell: Cell): boolean {

@@ -1,46 +1,16 @@
+import {
+  COMPOUND_PATTERN,
+  type HeaderTopic,
+  MODIFIERS_BY_WORD,
+  TOPICS,
+  TOPICS_BY_WORD,
+  UNRELATED_PHRASE_PATTERN,
+} from './headerWords';
 import { type AmountUnit, UNITS_BY_WORD } from './parseAmount';
 import type { DateOrder } from './parseDate';
-import { indexWords, normalizeCell } from './sheet';
+import { normalizeCell } from './sheet';
 
-/** In order of precedence: "Bird weight" is a weight, and "Food weight" is a feed. */
-const WORDS_BY_TOPIC = {
-  note:
-    'note notes comment comments remark remarks observation observations memo details description ' +
-    'notiz notizen bemerkung bemerkungen kommentar remarque remarques commentaire commentaires ' +
-    'notas observaciones opmerking opmerkingen behaviour behavior',
-  unrelated:
-    'target goal ideal change diff difference delta loss gain lost avg average mean total percent trend ' +
-    'temp temperature wind humidity weather distance duration age week year month ring species sex ' +
-    'hatch hatched birth born kills flights quarry wellness row index number',
-  date: 'date dates day datetime timestamp when datum fecha data jour tag',
-  time: 'time hour heure zeit uhrzeit hora ora tijd',
-  unit: 'unit units uom',
-  feed:
-    'feed food fed feeding ration rations meal diet eaten intake futter atzung nourriture comida ' +
-    'alimento cibo voer prey',
-  weight: 'weight weights wt wgt wght weigh weighed mass bodyweight gewicht poids masse peso',
-  response: 'response responsiveness keenness',
-  casting: 'casting castings cast pellet',
-  mutes: 'mutes mute droppings',
-  bird: 'bird birds name hawk falcon owl raptor animal vogel oiseau nom ave nombre nome naam',
-};
-
-type HeaderTopic = keyof typeof WORDS_BY_TOPIC | 'food';
-
-const TOPICS = Object.keys(WORDS_BY_TOPIC) as HeaderTopic[];
 const TOPICS_WITHOUT_UNIT: readonly HeaderTopic[] = ['bird', 'date', 'time'];
-const TOPICS_BY_WORD = indexWords(WORDS_BY_TOPIC);
-
-const MODIFIERS_BY_WORD = indexWords({
-  filler:
-    'in en of the and at on s body daily flying current actual today logged recorded given amount qty ' +
-    'quantity hunting scale measured local dd mm yy yyyy hh ss',
-  kind: 'type kind item',
-  /** Marks one of several readings, where the user must say which is the weight. */
-  reading:
-    'am pm morning evening night before after pre post empty full start end first second ' +
-    'fat top out value reading measurement column col field',
-});
 
 export interface Header {
   /** Null when no word is recognised. */
@@ -53,11 +23,16 @@ export interface Header {
   qualifier: string;
 }
 
-const WORD_PATTERN = /[^\s_()[\]/,:;.&+'’-]+/g;
+const WORD_PATTERN = /[^\s_()[\]/,:;.&+?*'’-]+/g;
 const TRAILING_UNIT_PATTERN = /[([][^)\]]*[)\]]$|[\s_,/-]+(?:in )?(?:[a-z]+|KG|OZ|LBS?)$/;
 
 function splitWords(title: string): string[] {
-  return title.replace(/([a-z])([A-Z])/g, '$1 $2').match(WORD_PATTERN) ?? [];
+  return (
+    title
+      .replace(/([a-z])([A-Z])/g, '$1 $2')
+      .replace(COMPOUND_PATTERN, '$1 $2')
+      .match(WORD_PATTERN) ?? []
+  );
 }
 
 /** Returns null for "lb oz", which does not say what a bare number means. */
@@ -70,6 +45,9 @@ function findUnit(text: string): AmountUnit | null {
 function findTopic(keys: readonly string[], isReading: boolean): HeaderTopic | null {
   const topics = new Set<HeaderTopic | undefined>(keys.map((key) => TOPICS_BY_WORD.get(key)));
   const topic = TOPICS.find((candidate) => topics.has(candidate)) ?? null;
+  if (topic !== 'note' && UNRELATED_PHRASE_PATTERN.test(keys.join(' '))) return 'unrelated';
+  // "Poids du jour (g)".
+  if (topic === 'date' && topics.has('weight') && keys.some((key) => UNITS_BY_WORD.has(key))) return 'weight';
   if (topics.has('feed') && (topic === 'time' || topic === 'unit')) return 'unrelated';
   if (topic === 'feed' && isReading && topics.has('weight')) return 'weight';
   if (topic === 'feed' && keys.some((key) => MODIFIERS_BY_WORD.get(key) === 'kind')) return 'food';
@@ -78,7 +56,8 @@ function findTopic(keys: readonly string[], isReading: boolean): HeaderTopic | n
 }
 
 function findDateOrder(text: string): DateOrder | null {
-  if (/\bdd?\W?mm?\W?yy/.test(text)) return 'dmy';
+  if (/\byy\W?mm\W?dd/.test(text)) return 'ymd';
+  if (/\b(?:dd?|tt|jj)\W?mm?\W?(?:yy|jj|aa)/.test(text)) return 'dmy';
   return /\bmm?\W?dd?\W?yy/.test(text) ? 'mdy' : null;
 }
 

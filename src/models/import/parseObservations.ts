@@ -30,3 +30,5 @@ export function parseCasting(cell: Cell): WeightLog['casting'] {
 export function parseMutes(cell: Cell): WeightLog['mutes'] {
   return MUTES_BY_WORD.get(normalizeWord(cell)) ?? null;
 }
+
+export const OBSERVATION_PARSERS = { response: parseResponse, casting: parseCasting, mutes: parseMutes };

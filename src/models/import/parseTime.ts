@@ -3,7 +3,7 @@ import { type Cell, normalizeCell } from './sheet';
 export const SECONDS_PER_DAY = 86_400;
 
 const CLOCK_PATTERN =
-  /^(\d{1,2})(?:[:.h]? ?(\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?(?:m\.?)?|(h|hrs?|hours|uhr))?$/;
+  /^(\d{1,2})(?:(?:[:.]| ?h)? ?(\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)? ?(?:([ap])\.? ?(?:m\.?)?|(h|hrs?|hours|uhr))?$/;
 /** Two decimals or fewer would be a clock time: "0.30". */
 const DAY_FRACTION_PATTERN = /^0[.,](?:\d{3,}|5|75)$/;
 const NAMED_TIMES = new Map([

@@ -12,6 +12,8 @@ export interface SheetRow {
 export interface Sheet {
   /** Null for a CSV file. */
   name: string | null;
+  /** In such a file, an unquoted decimal comma splits a number. */
+  isCommaSeparated?: boolean;
   /** Omits blank rows. */
   rows: SheetRow[];
 }

@@ -71,8 +71,10 @@ export function createEvidenceCollector(columns: readonly Column[]) {
 
   function getEvidence(): FormatEvidence {
     const provenOrders = [...cellsByProvenOrder.keys()];
+    const titledOrder = dateColumn?.header.dateOrder ?? null;
+    // A date with a two-digit year first is valid in another order too, so it proves nothing.
     const dateOrder =
-      provenOrders.length === 0 ? (dateColumn?.header.dateOrder ?? null) : getSoleItem(provenOrders);
+      provenOrders.length === 0 || titledOrder === 'ymd' ? titledOrder : getSoleItem(provenOrders);
     // Dates in both orders settle nothing, even if none of them is ambiguous by itself.
     const ambiguousDate = ambiguousCells.dateOrder ?? cellsByProvenOrder.get('dmy');
     return {

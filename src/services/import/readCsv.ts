@@ -91,5 +91,5 @@ export async function readCsv(fileText: string, onProgress?: ProgressListener): 
     assertRowCount(rows.length - MAX_PREAMBLE_ROW_COUNT);
     await reportProgress(meta.cursor / text.length);
   });
-  return { name: null, rows };
+  return { name: null, isCommaSeparated: delimiter === ',', rows };
 }

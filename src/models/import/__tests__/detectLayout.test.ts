@@ -37,6 +37,18 @@ describe('roles', () => {
       'date weight response casting mutes',
     ],
     ['Date|Weight|Response', '2026-01-13|948|came at once', 'date weight note'],
+    ['Date|Weight|Response (1-10)', '2026-01-13|948|4', 'date weight note'],
+    ['Date|Weight|Fed weight|Flying time', '2026-01-13|948|1018|0:45', 'date weight ignored ignored'],
+    ['Date|Weight|AM feed|PM feed', '2026-01-13|948|20|50', 'date weight note note'],
+    ['Date|Handler name|Which bird?|Weight', '2026-01-13|Sam|Pip|212', 'date ignored bird weight'],
+    ['Date|Gross|Tare|Net', '2026-01-13|1230|282|948', 'date ignored ignored weight'],
+    ['Date|Weight with bells', '2026-01-13|948', 'date weight'],
+    [
+      'Datum|Beizvogel|Körpergewicht|Futtermenge|Futterart',
+      '13.01.2026|Pip|212|22|Maus',
+      'date bird weight feed food',
+    ],
+    ['Date|Poids cible|Poids du jour (g)|Repas', '13/01/2026|950|948|70', 'date ignored weight feed'],
   ])('of %j with %j are %j', (header, row, expected) => {
     expect(detectRoles(header, row)).toBe(expected);
   });
@@ -52,6 +64,9 @@ describe('roles', () => {
     'Date|Weight (g)|Weight (oz)',
     'Date|Weight before feed|Weight after feed',
     'Date|Top weight|Fat weight',
+    'Date|Flying weight|Actual',
+    'Datum|Gewicht vor Atzung|Gewicht nach Atzung',
+    'Date|Poids matin|Poids soir',
     'Date|Weight 1|Weight 2',
     '2026-01-12|946|70',
   ])('leave the weight open under %j', (firstLine) => {

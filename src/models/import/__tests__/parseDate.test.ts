@@ -26,6 +26,10 @@ describe('parseDate', () => {
     '13 oct. 2026',
     '13. Oktober 2026',
     '13 de octubre de 2026',
+    'Di, 13.10.2026',
+    'Dienstag, 13. Oktober 2026',
+    'mardi 13 octobre 2026',
+    'mar. 13-10-2026',
     '2026年10月13日',
     '46308',
     46308,
@@ -38,6 +42,8 @@ describe('parseDate', () => {
     '2026-10-13T14:10:00.000',
     '13/10/26, 2:10 PM',
     'Oct 13, 2026 at 2:10pm',
+    '13.10.2026 um 14:10 Uhr',
+    '13 oct. 2026 à 14 h 10',
     '46308.590278',
   ])('reads the time in %j', (text) => {
     expect(parseDate(text, 'dmy')).toMatchObject({ day: 13, secondOfDay: 51_000, utcOffsetMinutes: null });
@@ -107,10 +113,12 @@ describe('convertToTimestamp', () => {
     expect(parseIsoInstant('2026-03-29 08:00')).toBe('2026-03-29T07:00:00.000Z');
   });
 
-  it.each(['2026-10-13T12:10:00Z', '2026-10-13 14:10+02:00', '2026-10-13 08:40 -0330'])(
-    'applies the offset in %j',
-    (text) => {
-      expect(parseIsoInstant(text)).toBe('2026-10-13T12:10:00.000Z');
-    },
-  );
+  it.each([
+    '2026-10-13T12:10:00Z',
+    '2026-10-13 14:10+02:00',
+    '2026-10-13 08:40 -0330',
+    '2026/10/13 8:10 AM GMT-4',
+  ])('applies the offset in %j', (text) => {
+    expect(parseIsoInstant(text)).toBe('2026-10-13T12:10:00.000Z');
+  });
 });

@@ -44,6 +44,7 @@ describe('requiredOptions', () => {
     [['weightUnit'], 'Date,Weight (lb oz)', '2026-01-13,2.1'],
     [['columnMapping'], 'Date,AM (g),PM (g)', '2026-01-13,948,990'],
     [[], 'Date,Weight (g)', '04/04/2026,948'],
+    [[], 'Datum (TT.MM.JJJJ),Gewicht (g)', '03.04.2026,948'],
     [[], 'Date,Weight,Feed', '2026-01-13,948 g,0'],
   ])('are %j for %j with %j', async (expected, header, body) => {
     expect((await readLines(header, body)).requiredOptions).toEqual(expected);
@@ -63,6 +64,11 @@ describe('date order', () => {
     expect(rows[0]?.loggedAt).toBe(MARCH_4);
   });
 
+  it('is settled by a header that puts a two-digit year first', async () => {
+    const { rows } = await readLines('Date (yy-mm-dd),Weight (g)', '26-03-04,948');
+    expect(rows[0]?.loggedAt).toBe(MARCH_4);
+  });
+
   it('makes a date in the other order an error', async () => {
     const file = createCsvFile('Date,Weight (g)', '13/04/2026,948', '04/14/2026,948');
     expect((await readSpreadsheet(file, { dateOrder: 'dmy' })).rowErrors).toEqual([
@@ -75,6 +81,13 @@ describe('a row', () => {
   it.each([
     ['Date,Weight,Unit', '2026-01-13,0.948,kg', { weightG: 948 }],
     ['Date,lb,oz', '2026-01-13,2,1¼', { weightG: 33.25 * 28.3495 }],
+    ['Date,lb,oz', '2026-01-13,2 lb,-', { weightG: 32 * 28.3495 }],
+    ['Date,lb,oz,Drams', '2026-01-13,2,1,4', { weightG: 33.25 * 28.3495 }],
+    ['Date,Oz,Eighths', '2026-01-13,7,3', { weightG: 7.375 * 28.3495 }],
+    ['Month,Day,Year,Weight (g)', 'Jan,3,26,948', { loggedAt: Date.parse('2026-01-03T12:00Z') }],
+    ['Jahr,Monat,Tag,Gewicht (g)', '2026,1,3,948', { loggedAt: Date.parse('2026-01-03T12:00Z') }],
+    ['Date,Time,AM/PM,Weight (g)', '2026-01-13,4:30,PM,948', { loggedAt: Date.parse('2026-01-13T16:30Z') }],
+    ['Date,Weight (g),Feed (g)', '2026-01-13,948,nil', { feedG: 0 }],
     ['Date,Weight (g),Food', '2026-01-13,948,70g quail', { feedG: 70, foodType: 'quail' }],
     ['Date,Weight (g),Feed (g),Food', '2026-01-13,948,,70g quail', { feedG: null, foodType: '70g quail' }],
     ['Date,Weight (g),Feed (g)', '2026-01-13,948,0', { feedG: 0 }],
@@ -128,7 +141,43 @@ it('lists unquoted decimal commas even when every row has one', async () => {
   expect(rowErrors).toMatchObject([{ lineNumber: 2 }, { lineNumber: 3 }]);
 });
 
+it.each([
+  ['Date,Weight (g),Notes', '946,5'],
+  ['Date,Weight (g),', '946,5'],
+  ['Date,Weight (g),Notes', '1,002'],
+])('lists a row under %j whose weight %j is split by its comma', async (header, weight) => {
+  const { rowErrors } = await readLines(header, `2026-01-12,${weight}`, '2026-01-13,947,');
+  expect(rowErrors).toEqual([{ lineNumber: 2, message: expect.stringContaining(`“${weight}”`) }]);
+});
+
+it('reads a number as a note in a file that commas do not separate', async () => {
+  const { rows } = await readLines('Date;Weight (g);Notes', '2026-01-12;946;5');
+  expect(rows).toMatchObject([{ weightG: 946, note: '5' }]);
+});
+
+it('does not read 1.15 under "lb.oz" as decimal pounds', async () => {
+  const file = createCsvFile('Date,Weight (lb.oz)', '2026-01-13,1.15');
+  const { rowErrors } = await readSpreadsheet(file, { weightUnit: 'lb' });
+  expect(rowErrors).toMatchObject([{ message: expect.stringContaining('Write both units') }]);
+});
+
+it('moves mutes in other words to the note', async () => {
+  const { rows } = await readLines('Date,Weight (g),Mutes', '2026-01-12,948,ok', '2026-01-13,946,a bit dark');
+  expect(rows[1]).toMatchObject({ mutes: null, note: 'Mutes: a bit dark' });
+});
+
 describe('a further table', () => {
+  it('starts at a second name below one header', async () => {
+    const { rows } = await readLines(
+      'Date,Weight (g)',
+      'Bracken,',
+      '2026-01-12,948',
+      'Pip,',
+      '2026-01-12,212',
+    );
+    expect(rows).toMatchObject([{ weightG: 948 }]);
+  });
+
   it.each([
     ['in another unit', ['Date,Weight (oz)'], [948]],
     ['under a name', ['Pip', 'Date,Weight (g)'], [948]],
