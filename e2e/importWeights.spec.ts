@@ -23,7 +23,7 @@ async function answerQuestions(page: Page) {
 }
 
 async function createBird(page: Page) {
-  await pressButton(page, 'Choose a bird');
+  await pressButton(page, 'Add as a new bird');
   await enterText(page, 'Species', 'Common Kestrel');
   await pressButton(page, 'Add bird');
   await pressButton(page, 'Continue');

@@ -20,6 +20,7 @@ const SEASON_ROWS = [
   ['Date', 'Time', 'Bird', 'Wt', 'Fed', 'Food', 'Wind', 'Comments'],
   ['03/04/2025', '14:10', 'Bracken', 948, 70, 'Quail', 12, 'Keen, followed on well'],
   ['04/04/2025', '14:05', 'Bracken', 946.5, 74, 'Quail', 8, null],
+  ['05/04/2025', '14:00', 'Bracken', 94.4, 72, 'Quail', 9, null],
   ['04/04/2025', '07:12', 'Pip', 212, 22, 'Mouse', 8, 'Slow to the fist'],
   ['05/04/2025', '07:30', 'Juno', 1120, 90, 'Rabbit', 20, null],
   ['06/04/2025', 'morning', 'Juno', 1114, 90, 'Rabbit', 5, null],
@@ -70,19 +71,21 @@ test('import', async ({ page }) => {
   await captureScreen(page, 'import-questions');
   for (const option of await page.getByRole('radio', { name: 'Grams' }).all()) await option.click();
   await pressAndCapture(page, 'Continue', 'birds');
-  await pressAndCapture(page, 'Choose a bird', 'birds-choice');
+  await pressAndCapture(page, 'Choose from my birds', 'birds-choice');
   await pressButton(page, 'A new bird');
   await pressAndCapture(page, 'Add bird', 'birds-new-error');
   await enterText(page, 'Species', 'Red-tailed Hawk');
   await pressButton(page, 'Add bird');
   await pressAndCapture(page, 'Continue', 'preview');
+  await selectOption(page, /^Unusual/);
+  await captureScreen(page, 'import-preview-unusual');
   await selectOption(page, /^Problems/);
   await captureScreen(page, 'import-preview-problems');
   await selectOption(page, /^No weight/);
   await setFakeMode(page, 'Database', 'writes fail');
-  await pressAndCapture(page, 'Import 4 weights', 'preview-error');
+  await pressAndCapture(page, 'Import 5 weights', 'preview-error');
   await setFakeMode(page, 'Database', 'working');
-  await pressAndCapture(page, 'Import 4 weights', 'summary');
+  await pressAndCapture(page, 'Import 5 weights', 'summary');
 });
 
 test('import with long text', async ({ page }) => {
@@ -93,7 +96,7 @@ test('import with long text', async ({ page }) => {
   await pickFile(page, 'Choose file', { name, buffer: Buffer.from(LONG_TEXT_CSV) });
   await captureScreen(page, 'import-long-columns');
   await pressAndCapture(page, 'Continue', 'long-birds');
-  await pressAndCapture(page, 'Choose a bird', 'long-birds-choice');
+  await pressAndCapture(page, 'Choose from my birds', 'long-birds-choice');
   await pressButton(page, 'Leave these rows out');
   await pressAndCapture(page, 'Continue', 'long-preview');
   await pressAndCapture(page, 'Import 1 weight', 'long-summary');

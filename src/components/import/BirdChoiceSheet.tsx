@@ -24,6 +24,8 @@ interface BirdChoiceSheetProps {
   choice: BirdChoice | undefined;
   /** Set when `choice` is a bird that this import will create. */
   newBird: Bird | undefined;
+  /** Opens on the form for a new bird, and not on the list. */
+  startsWithForm: boolean;
   onChoose: (choice: BirdChoice) => void;
   onClose: () => void;
 }
@@ -34,11 +36,12 @@ export function BirdChoiceSheet({
   birds,
   choice,
   newBird,
+  startsWithForm,
   onChoose,
   onClose,
 }: BirdChoiceSheetProps) {
   const { system } = useAppContext();
-  const [isFormShown, setIsFormShown] = useState(birds.length === 0 || newBird !== undefined);
+  const [isFormShown, setIsFormShown] = useState(startsWithForm);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(newBirdFormSchema),
     defaultValues: { name: newBird?.name ?? suggestedName, species: newBird?.species ?? '' },

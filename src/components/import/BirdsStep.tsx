@@ -4,6 +4,7 @@ import { useAllBirds } from '../../hooks/birds/useBirds';
 import { resolveBirdChoices } from '../../hooks/import/resolveBirdChoices';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
+import { getNameKey } from '../../models/import/weightRow';
 import type { NameGroup } from '../../services/import/groupRowsByName';
 import { BirdAvatar } from '../birds/BirdAvatar';
 import { Button } from '../ui/Button';
@@ -24,16 +25,44 @@ const getGroupTitle = ({ name }: NameGroup) => name?.slice(0, MAX_TITLE_LENGTH) 
 
 function BirdList({ step, flow, actions, birdId, storedBirds }: BirdsStepProps & { storedBirds: Bird[] }) {
   const { formatCount } = useFormatter();
-  const [editedGroup, setEditedGroup] = useState<NameGroup | null>(null);
+  const [editor, setEditor] = useState<{ group: NameGroup; startsWithForm: boolean } | null>(null);
   const { getChoice, setChoice, assignments, newBirds } = resolveBirdChoices(step, flow, storedBirds, birdId);
   const unmatchedGroup = step.groups.find((group) => getChoice(group) === undefined);
   const sheetName = step.sheetName ?? '';
+  const birds = [...storedBirds, ...newBirds];
   const findNewBird = (group: NameGroup) => newBirds.find((bird) => bird === getChoice(group));
+
+  /** False for a name that several birds share, and for unnamed rows that could be any listed bird's. */
+  function isLikelyNew({ name }: NameGroup): boolean {
+    return name === null
+      ? birds.length === 0
+      : !birds.some((bird) => getNameKey(bird.name) === getNameKey(name));
+  }
+
+  function renderButtons() {
+    if (unmatchedGroup === undefined)
+      return <Button label="Continue" onPress={() => actions.previewImport(step.contents, assignments)} />;
+    const openList = () => setEditor({ group: unmatchedGroup, startsWithForm: false });
+    if (!isLikelyNew(unmatchedGroup)) return <Button label="Choose a bird" onPress={openList} />;
+    return (
+      <>
+        <Button
+          label="Add as a new bird"
+          icon="plus"
+          onPress={() => setEditor({ group: unmatchedGroup, startsWithForm: true })}
+        />
+        {birds.length > 0 && <Button variant="text" label="Choose from my birds" onPress={openList} />}
+      </>
+    );
+  }
 
   function renderGroup(group: NameGroup) {
     const choice = getChoice(group);
     const countText = formatCount(group.rows.length, 'weight');
-    const rowProps = { title: getGroupTitle(group), onPress: () => setEditedGroup(group) };
+    const rowProps = {
+      title: getGroupTitle(group),
+      onPress: () => setEditor({ group, startsWithForm: findNewBird(group) !== undefined }),
+    };
     if (choice === undefined) {
       return <ListRow key={group.name} {...rowProps} icon="help" subtitle={`${countText} · No bird yet`} />;
     }
@@ -50,34 +79,32 @@ function BirdList({ step, flow, actions, birdId, storedBirds }: BirdsStepProps &
   }
 
   return (
-    <StepScreen
-      flow={flow}
-      buttons={
-        unmatchedGroup ? (
-          <Button label="Choose a bird" onPress={() => setEditedGroup(unmatchedGroup)} />
-        ) : (
-          <Button label="Continue" onPress={() => actions.previewImport(step.contents, assignments)} />
-        )
-      }
-    >
+    <StepScreen flow={flow} buttons={renderButtons()}>
       <StepHeading
         stage="Birds"
         title="Whose weights are they?"
-        message="Add them to a bird in your log, or to a new bird."
+        message={
+          unmatchedGroup?.name && isLikelyNew(unmatchedGroup)
+            ? `“${getGroupTitle(unmatchedGroup)}” is not in your log yet.`
+            : 'Tap a row to choose its bird, or to leave it out.'
+        }
       />
       <Card isList>{step.groups.map(renderGroup)}</Card>
-      {editedGroup && (
+      {editor && (
         <BirdChoiceSheet
-          title={editedGroup.name === null ? 'Which bird?' : `Which bird is “${getGroupTitle(editedGroup)}”?`}
-          suggestedName={editedGroup.name ?? (DEFAULT_SHEET_NAME_PATTERN.test(sheetName) ? '' : sheetName)}
-          birds={[...storedBirds, ...newBirds]}
-          choice={getChoice(editedGroup)}
-          newBird={findNewBird(editedGroup)}
+          title={
+            editor.group.name === null ? 'Which bird?' : `Which bird is “${getGroupTitle(editor.group)}”?`
+          }
+          suggestedName={editor.group.name ?? (DEFAULT_SHEET_NAME_PATTERN.test(sheetName) ? '' : sheetName)}
+          birds={birds}
+          startsWithForm={editor.startsWithForm}
+          choice={getChoice(editor.group)}
+          newBird={findNewBird(editor.group)}
           onChoose={(choice) => {
-            setChoice(editedGroup, choice);
-            setEditedGroup(null);
+            setChoice(editor.group, choice);
+            setEditor(null);
           }}
-          onClose={() => setEditedGroup(null)}
+          onClose={() => setEditor(null)}
         />
       )}
     </StepScreen>

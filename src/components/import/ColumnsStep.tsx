@@ -114,12 +114,17 @@ export function ColumnsStep({ step, flow, actions }: StepProps<'columns'>) {
         message={`${formatCount(sheet.dataRows.length, 'row')} in ${sheet.name ?? fileName}. Tap a column to change what it holds.`}
       />
       {missingRole && (
-        <Banner icon="help-circle-outline" title={`Which column holds the ${missingRole}?`}>
+        <Banner
+          icon="help-circle-outline"
+          title={`Which column holds the ${missingRole}?`}
+          message={missingRole === 'date' ? 'Dates must run down the sheet, one in each row.' : undefined}
+        >
           {shownColumns
             .filter(({ role, samples }) => role === 'ignored' && samples.length > 0)
             .map((column) => (
               <Chip
                 key={column.index}
+                isEmphasized
                 label={getColumnName(column)}
                 accessibilityLabel={`Use ${getColumnName(column)} as the ${missingRole}`}
                 onPress={() => setRole(column, missingRole)}

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { ImportStep } from '../../hooks/import/importSteps';
 import { useFormatter } from '../../hooks/useFormatter';
+import { findOutliers } from '../../models/import/findOutliers';
 import type { Formatter } from '../../utils/formatter';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -12,15 +13,27 @@ import { ChipRow } from '../ui/ChipRow';
 import { ErrorPreview, PagedList, SkippedPreview, WeightPreview } from './PreviewRows';
 import { StepHeading, type StepProps, StepScreen } from './StepScreen';
 
+const UNUSUAL_LABEL = 'Unusual';
+
 /** Returns the lists that are not empty. */
-function listCategories({ plan, contents }: ImportStep<'preview'>) {
+function listCategories({ plan, contents, assignments }: ImportStep<'preview'>) {
   const { newRows, duplicateRows } = plan;
   const { rowErrors, skippedRows } = contents;
+  const outliers = new Set(assignments.flatMap(({ rows }) => findOutliers(rows)));
+  const unusualRows = newRows.filter(({ row }) => outliers.has(row));
   return [
     {
       label: 'New',
       count: newRows.length,
       list: <PagedList key="new" items={newRows} renderItem={(item) => <WeightPreview {...item} />} />,
+    },
+    {
+      label: UNUSUAL_LABEL,
+      count: unusualRows.length,
+      hint: 'These are far from the bird’s other weights in the file. Look for a slip or another unit. They are imported as shown.',
+      list: (
+        <PagedList key="unusual" items={unusualRows} renderItem={(item) => <WeightPreview {...item} />} />
+      ),
     },
     {
       label: 'Problems',
@@ -75,10 +88,11 @@ function describePlan({ plan: { newRows, duplicateRows } }: ImportStep<'preview'
 export function PreviewStep({ step, flow, actions }: StepProps<'preview'>) {
   const formatter = useFormatter();
   const [selectedLabel, setSelectedLabel] = useState<string | null>(null);
-  const categories = listCategories(step);
-  const category = categories.find(({ label }) => label === selectedLabel) ?? categories[0];
-  // Progress renders this step many times, and the description scans every row.
+  // Progress renders this step many times, and both of these scan every row.
+  const categories = useMemo(() => listCategories(step), [step]);
   const description = useMemo(() => describePlan(step, formatter), [step, formatter]);
+  const category = categories.find(({ label }) => label === selectedLabel) ?? categories[0];
+  const unusualCount = categories.find(({ label }) => label === UNUSUAL_LABEL)?.count ?? 0;
   const newRowCount = step.plan.newRows.length;
   const errorCount = step.contents.rowErrors.length;
 
@@ -104,6 +118,9 @@ export function PreviewStep({ step, flow, actions }: StepProps<'preview'>) {
           tone="error"
           title={`${formatter.formatCount(errorCount, 'row has a problem', 'rows have problems')} and will be left out`}
         />
+      )}
+      {unusualCount > 0 && (
+        <Banner title={`${formatter.formatCount(unusualCount, 'weight looks', 'weights look')} unusual`} />
       )}
       <ChipRow>
         {categories.map(({ label, count }) => (

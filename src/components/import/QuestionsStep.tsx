@@ -23,16 +23,22 @@ const WEIGHT_UNITS: Option<AmountUnit>[] = [
 interface QuestionProps<Value> {
   label: string;
   question: string;
+  hint?: string;
   options: readonly Option<Value>[];
   answer: Value | undefined;
   onAnswer: (value: Value) => void;
 }
 
-function Question<Value>({ label, question, options, answer, onAnswer }: QuestionProps<Value>) {
+function Question<Value>({ label, question, hint, options, answer, onAnswer }: QuestionProps<Value>) {
   return (
     <Card label={label}>
       <AppText variant="heading">{question}</AppText>
       <SegmentedControl label={label} options={options} value={answer ?? null} onChange={onAnswer} />
+      {hint !== undefined && (
+        <AppText variant="detail" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -93,6 +99,7 @@ export function QuestionsStep({ step, flow, actions }: StepProps<'questions'>) {
         <Question
           label="Feeds"
           question={`What unit is a feed of ${ambiguousCells.feedUnit} in?`}
+          hint="If it counts chicks or mice, go back and make the column a note."
           options={FEED_UNITS}
           answer={answers.feedUnit}
           onAnswer={(feedUnit) => setAnswer({ feedUnit })}

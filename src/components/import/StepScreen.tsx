@@ -12,7 +12,7 @@ import { Banner } from '../ui/Banner';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Screen } from '../ui/Screen';
 
-export const SCREEN_TITLE = 'Import weights';
+export const SCREEN_TITLE = 'Import Weights';
 
 export interface StepProps<Kind extends StepKind> {
   step: ImportStep<Kind>;

@@ -7,8 +7,8 @@ import type { ImportStep } from './importSteps';
 import type { ImportFlow } from './useImportFlow';
 
 /**
- * Matches each name in the file to a bird, unless the user has chosen otherwise. Rows without a name go to
- * the bird that the sheet is named after, or else to the bird with `birdId`.
+ * Matches each name in the file to a bird, unless the user has chosen otherwise. If no row has a name, the rows
+ * go to the bird that the sheet is named after, or else to the bird with `birdId`.
  */
 export function resolveBirdChoices(
   { groups, sheetName }: ImportStep<'birds'>,
@@ -16,8 +16,10 @@ export function resolveBirdChoices(
   storedBirds: readonly Bird[],
   birdId: string | undefined,
 ) {
-  const defaultBird =
+  const sheetBird =
     findBirdByName(storedBirds, sheetName ?? '') ?? storedBirds.find(({ id }) => id === birdId);
+  // Among named rows, a blank name may mean "as above".
+  const defaultBird = groups.length === 1 ? sheetBird : undefined;
   const getChoice = ({ name }: NameGroup): BirdChoice | undefined =>
     birdChoices.get(name) ?? (name === null ? defaultBird : findBirdByName(storedBirds, name));
 

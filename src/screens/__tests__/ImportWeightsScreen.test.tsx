@@ -39,8 +39,7 @@ async function continueToPreview() {
 
 async function openNewBirdForm() {
   await pressButton('Continue');
-  await pressButton('Choose a bird');
-  await pressButton('A new bird');
+  await pressButton('Add as a new bird');
 }
 
 async function addNewBird() {
@@ -162,7 +161,7 @@ describe('birds', () => {
   it('adds an unknown name to the chosen bird', async () => {
     const { listLogs } = await openFile(JUNO_FILE);
     await pressButton('Continue');
-    await pressButton('Choose a bird');
+    await pressButton('Choose from my birds');
     await pressButton(/^Kestrel A/);
     await pressButton('Continue');
     await pressButton('Import 1 weight');
@@ -172,7 +171,7 @@ describe('birds', () => {
   it('leaves out a name on request', async () => {
     await openFile(createCsvFile(HEADER, '2026-01-13,Juno,1120', '2026-01-13,Kestrel A,201'));
     await pressButton('Continue');
-    await pressButton('Choose a bird');
+    await pressButton('Choose from my birds');
     await pressButton('Leave these rows out');
     await pressButton('Continue');
     expect(screen.getByText('1 weight to import')).toBeOnTheScreen();
@@ -182,6 +181,13 @@ describe('birds', () => {
     await openFile(KESTREL_FILE, { birds: [buildBird(), buildBird({ id: 'bird-2' })] });
     await pressButton('Continue');
     expect(screen.getByText('2 weights · No bird yet')).toBeOnTheScreen();
+  });
+
+  it("does not give blank names to the sheet's bird when other rows are named", async () => {
+    const rows = [HEADER.split(','), ['2026-01-12', 'Juno', 1120], ['2026-01-13', null, 1114]];
+    await openFile(createMemoryFile('log.xlsx', await createWorkbookBytes({ 'Kestrel A': rows })));
+    await pressButton('Continue');
+    expect(screen.getAllByText('1 weight · No bird yet')).toHaveLength(2);
   });
 
   it('preselects the bird whose screen opened the import', async () => {
@@ -203,6 +209,15 @@ describe('the preview', () => {
     await selectOption('Problems · 1');
     expect(screen.getByText('Line 3')).toBeOnTheScreen();
     expect(screen.getByText(/^Weight “-5”/)).toBeOnTheScreen();
+  });
+
+  it("points out a weight that is far from the bird's others", async () => {
+    await openFile(
+      createCsvFile(HEADER, '2026-01-11,Kestrel A,198', '2026-01-12,Kestrel A,7', '2026-01-13,Kestrel A,201'),
+    );
+    await continueToPreview();
+    await selectOption('Unusual · 1');
+    expect(screen.getByText('7 g')).toBeOnTheScreen();
   });
 
   it('lists a row without a weight', async () => {
