@@ -45,12 +45,16 @@ export function createSimulatedWalk({ seed, accuracyM, turnIntervalM }: WalkOpti
 
   return {
     getTrueDistanceM: () => distanceM,
-    /** Advances one second at `speedMps`. */
-    getNextFix(speedMps: number, timestamp: number): LocationFix {
+    getTruePosition: () => applyOffset(ORIGIN, position),
+    /** Advances one second at `speedMps`. `errorFactor` scales the drift and the reported accuracy. */
+    getNextFix(speedMps: number, timestamp: number, errorFactor = 1): LocationFix {
       if (speedMps > 0) move(speedMps);
       drift = { eastM: updateDriftM(drift.eastM), northM: updateDriftM(drift.northM) };
-      const offset = { eastM: position.eastM + drift.eastM, northM: position.northM + drift.northM };
-      return { ...applyOffset(ORIGIN, offset), accuracyM, timestamp };
+      const offset = {
+        eastM: position.eastM + errorFactor * drift.eastM,
+        northM: position.northM + errorFactor * drift.northM,
+      };
+      return { ...applyOffset(ORIGIN, offset), accuracyM: errorFactor * accuracyM, timestamp };
     },
   };
 }

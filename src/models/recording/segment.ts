@@ -1,4 +1,4 @@
-import { getDistanceToLineM, getHaversineDistanceM } from '../geometry';
+import { applyOffset, getDistanceToLineM, getHaversineDistanceM, getOffset } from '../geometry';
 
 import type { KeptFix, UsableFix } from './fix';
 
@@ -10,8 +10,10 @@ export interface Segment {
   /** The last kept fix or, until `hasMoved`, the provisional first one. */
   anchor: UsableFix;
   hasMoved: boolean;
-  /** Fixes since `anchor`, outside its noise radius, that may yet be kept. */
+  /** Averaged fixes since `anchor`, outside its noise radius, that may yet be kept. */
   candidates: readonly UsableFix[];
+  /** The fixes of the averaging window, which ends with `lastFix`. */
+  recentFixes: readonly UsableFix[];
   lastFix: UsableFix;
 }
 
@@ -30,8 +32,12 @@ const TURN_DEVIATION: Threshold = { accuracyFactor: 2, minM: 4, maxM: 100 };
 const STEP_LENGTH: Threshold = { accuracyFactor: 20, minM: 40, maxM: 200 };
 /** That point trails the current fix by this much, so that a turn just ahead is outside its noise radius. */
 const STEP_SETBACK: Threshold = { accuracyFactor: 7, minM: 15, maxM: 100 };
-const CANDIDATE_SPACING: Threshold = { accuracyFactor: 0.5, minM: 1, maxM: 10 };
+const CANDIDATE_SPACING: Threshold = { accuracyFactor: 0.3, minM: 1, maxM: 10 };
 const MAX_CANDIDATE_COUNT = 100;
+/** Four fixes at 1 Hz. Averaging keeps jitter from being taken for turns; a longer window cuts corners. */
+const AVERAGING_WINDOW_MS = 3500;
+/** Shortens the window at driving speed. */
+const AVERAGING_RADIUS: Threshold = { accuracyFactor: 3, minM: 3, maxM: 100 };
 
 function getThresholdM({ accuracyFactor, minM, maxM }: Threshold, accuracyM: number): number {
   return Math.min(maxM, Math.max(minM, accuracyFactor * accuracyM));
@@ -63,7 +69,26 @@ function findStep({ anchor, candidates }: Segment, fix: UsableFix): UsableFix | 
 }
 
 function startSegment(fix: UsableFix): Segment {
-  return { anchor: fix, hasMoved: false, candidates: [], lastFix: fix };
+  return { anchor: fix, hasMoved: false, candidates: [], recentFixes: [fix], lastFix: fix };
+}
+
+function addRecentFix(segment: Segment, fix: UsableFix): Segment {
+  const earlierFixes = segment.recentFixes.filter(
+    (earlier) =>
+      fix.timestamp - earlier.timestamp < AVERAGING_WINDOW_MS && !areApart(AVERAGING_RADIUS, earlier, fix),
+  );
+  return { ...segment, recentFixes: [...earlierFixes, fix], lastFix: fix };
+}
+
+/** Returns the mean position and time of `recentFixes`, with the accuracy of `lastFix`. */
+function getAveragedFix({ recentFixes, lastFix }: Segment): UsableFix {
+  const getMean = (getValue: (fix: UsableFix) => number) =>
+    recentFixes.reduce((sum, fix) => sum + getValue(fix), 0) / recentFixes.length;
+  const position = applyOffset(lastFix, {
+    eastM: getMean((fix) => getOffset(lastFix, fix).eastM),
+    northM: getMean((fix) => getOffset(lastFix, fix).northM),
+  });
+  return { ...position, accuracyM: lastFix.accuracyM, timestamp: getMean((fix) => fix.timestamp) };
 }
 
 function moveAnchor(segment: Segment, anchor: UsableFix): Segment {
@@ -87,20 +112,21 @@ export function extendSegment(
   fix: UsableFix,
 ): { segment: Segment; keptFixes: KeptFix[] } {
   if (previous === null) return { segment: startSegment(fix), keptFixes: [] };
-  if (!previous.hasMoved && !areApart(NOISE_RADIUS, previous.anchor, fix)) {
+  let segment = addRecentFix(previous, fix);
+  const averagedFix = getAveragedFix(segment);
+  if (!previous.hasMoved && !areApart(NOISE_RADIUS, previous.anchor, averagedFix)) {
     // A receiver's first fixes are coarse, and their convergence is not movement.
     const hasConverged = fix.accuracyM <= previous.anchor.accuracyM / 2;
-    return { segment: hasConverged ? startSegment(fix) : { ...previous, lastFix: fix }, keptFixes: [] };
+    return { segment: hasConverged ? startSegment(fix) : segment, keptFixes: [] };
   }
 
   const keptFixes = previous.hasMoved ? [] : [{ ...previous.anchor, startsSegment: true }];
-  let segment: Segment = { ...previous, hasMoved: true, lastFix: fix };
-  const nextAnchor = findTurn(segment, fix) ?? findStep(segment, fix);
+  const nextAnchor = findTurn(segment, averagedFix) ?? findStep(segment, averagedFix);
   if (nextAnchor !== null) {
     keptFixes.push({ ...nextAnchor, startsSegment: false });
     segment = moveAnchor(segment, nextAnchor);
   }
-  return { segment: addCandidate(segment, fix), keptFixes };
+  return { segment: addCandidate({ ...segment, hasMoved: true }, averagedFix), keptFixes };
 }
 
 /** Returns what to keep if the segment ends now: its last stretch, or its only position. */
@@ -108,5 +134,5 @@ export function getClosingFixes(segment: Segment | null): KeptFix[] {
   if (segment === null) return [];
   const { anchor, hasMoved, lastFix } = segment;
   if (!hasMoved) return [{ ...anchor, startsSegment: true }];
-  return lastFix === anchor ? [] : [{ ...lastFix, startsSegment: false }];
+  return lastFix.timestamp === anchor.timestamp ? [] : [{ ...lastFix, startsSegment: false }];
 }

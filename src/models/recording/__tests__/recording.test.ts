@@ -1,5 +1,4 @@
-import { createRandom } from '../../../../dev/random';
-import { createSimulatedWalk } from '../../../../dev/simulatedWalk';
+import { DEFAULT_HUNT, type Hunt, measureHunt, recordFixes } from '../../../../dev/simulatedHunt';
 import { buildFix } from '../../../../test/fixes';
 import { createEmptyFlight } from '../../flight';
 import { MAX_OUTLINE_POINT_COUNT } from '../../flights/routeOutline';
@@ -7,19 +6,9 @@ import type { LocationFix } from '../fix';
 import { extendRecording, pauseRecording, startRecording } from '../recording';
 
 const HOUR_SEC = 3600;
-const WALKING_SPEED_MPS = 1.2;
 
 function startAt(startedAt: number) {
   return startRecording(createEmptyFlight({ id: 'flight', birdId: 'bird', startedAt, source: 'GPS' }));
-}
-
-/** Records from time 0, with each fix arriving at its timestamp, and then stops. */
-function recordFixes(fixes: readonly LocationFix[]) {
-  const recording = fixes.reduce(
-    (current, fix) => extendRecording(current, [fix], fix.timestamp),
-    startAt(0),
-  );
-  return pauseRecording(recording, recording.lastActiveAt);
 }
 
 /** One fix a second from 0 to `durationSec`. By default, a walk north at 1 m/s. */
@@ -88,24 +77,22 @@ describe('distance', () => {
 
 describe('simulated hunts', () => {
   const SEEDS = Array.from({ length: 20 }, (_, index) => index + 1);
-
-  /** Alternates 1-6 minutes of walking with 0.5-4.5 minutes of standing, for an hour. */
-  function getRelativeError(seed: number, accuracyM: number): number {
-    const walk = createSimulatedWalk({ seed, accuracyM, turnIntervalM: 200 });
-    const { getUniform } = createRandom(seed + 1000);
-    const fixes: LocationFix[] = [];
-    for (let isWalking = true; fixes.length < HOUR_SEC; isWalking = !isWalking) {
-      const endSec = fixes.length + (isWalking ? 60 + 300 * getUniform() : 30 + 240 * getUniform());
-      while (fixes.length < endSec) {
-        fixes.push(walk.getNextFix(isWalking ? WALKING_SPEED_MPS : 0, fixes.length * 1000));
-      }
-    }
-    return recordFixes(fixes).flight.distanceM / walk.getTrueDistanceM() - 1;
-  }
+  const measureHunts = (hunt: Hunt, accuracyM: number) =>
+    SEEDS.map((seed) => measureHunt(hunt, accuracyM, seed));
 
   it.each([3, 5, 8, 10])('measures each within 3%% at %d m accuracy', (accuracyM) => {
-    const errors = SEEDS.map((seed) => Math.abs(getRelativeError(seed, accuracyM)));
+    const errors = measureHunts(DEFAULT_HUNT, accuracyM).map(({ relativeError }) => Math.abs(relativeError));
     expect(Math.max(...errors)).toBeLessThan(0.03);
+  });
+
+  it('does not count white jitter as turns', () => {
+    const results = measureHunts({ ...DEFAULT_HUNT, jitterFraction: 0.6 }, 3);
+    expect(Math.max(...results.map(({ relativeError }) => relativeError))).toBeLessThan(0.03);
+  });
+
+  it('draws each route within four times the accuracy of the true path', () => {
+    const deviationsM = measureHunts(DEFAULT_HUNT, 5).map((result) => result.getMaxDeviationM());
+    expect(Math.max(...deviationsM)).toBeLessThan(20);
   });
 });
 
