@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -33,6 +34,8 @@ const config: ExpoConfig = {
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
+      // The system pickers need none. WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10.
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -80,4 +83,22 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** expo-notifications adds the push entitlement, and every reminder is a local notification. */
+function removePushEntitlement(baseConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+/** expo-task-manager adds the background mode "fetch", which the location task does not use. */
+function removeBackgroundFetch(baseConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(baseConfig, (modConfig) => {
+    const { modResults } = modConfig;
+    modResults.UIBackgroundModes = modResults.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
+}
+
+// Mods run in reverse order of registration, so these two run after those of `plugins`.
+export default removePushEntitlement(removeBackgroundFetch(config));

@@ -13,7 +13,12 @@ function introspectConfig(environment: Record<string, string>) {
   });
   const { extra, _internal } = JSON.parse(output);
   const { android, ios } = _internal.modResults;
-  return { extra, manifest: android.manifest.manifest, infoPlist: ios.infoPlist };
+  return {
+    extra,
+    manifest: android.manifest.manifest,
+    infoPlist: ios.infoPlist,
+    entitlements: ios.entitlements,
+  };
 }
 
 let config: ReturnType<typeof introspectConfig>;
@@ -37,16 +42,16 @@ it('declares exactly these Android permissions, without background location', ()
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
-    'READ_EXTERNAL_STORAGE',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
-it("removes the background location, microphone and overlay permissions from libraries' manifests", () => {
+it("removes the background location, storage reading, microphone and overlay permissions from libraries' manifests", () => {
   expect(listAndroidPermissions({ isRemoved: true })).toEqual([
     'ACCESS_BACKGROUND_LOCATION',
+    'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
   ]);
@@ -63,8 +68,12 @@ it('declares exactly these iOS usage descriptions, without "always" location or 
   ]);
 });
 
-it('lets iOS continue location updates with the screen locked', () => {
-  expect(config.infoPlist.UIBackgroundModes).toContain('location');
+it('declares location as the only iOS background mode', () => {
+  expect(config.infoPlist.UIBackgroundModes).toEqual(['location']);
+});
+
+it('declares no iOS entitlement', () => {
+  expect(config.entitlements).toEqual({});
 });
 
 it('turns Android cloud backup off', () => {
