@@ -46,7 +46,10 @@ export function createFakeLocation() {
     // Acts as the user who turns the switch on.
     openServicesSettings: async () => void (control.mode = 'precise'),
     async startUpdates(onFixes) {
-      if (control.mode === 'denied') throw new Error('Fake location permission is denied');
+      const permission = await getPermission();
+      if (permission !== 'precise' && permission !== 'approximate') {
+        throw new Error(`Fake location permission is ${permission}`);
+      }
       listener = onFixes;
       timer ??= setInterval(emitSimulatedFix, 1000);
     },

@@ -9,7 +9,7 @@ import { RECENT_WEIGH_IN_MS } from '../../models/weightLog';
 import { loadBirdFlights } from '../../services/flights/birdFlights';
 import { useAppContext } from '../useAppContext';
 
-/** An imported route can have 200,000 points, far more than a map can show. */
+/** An imported route can have MAX_GPX_POINT_COUNT points, far more than a map can show. */
 const MAX_LOADED_POINT_COUNT = 2000;
 
 /** A flight with its bird and enough of its route to draw. */

@@ -11,9 +11,15 @@ export function useRecorder(): Recorder {
 /** Returns a function that runs a recorder command with a haptic, and then calls `onDone` if it succeeded. */
 export function useRecorderCommand() {
   const recorder = useRecorder();
-  const { system } = useAppContext();
+  const { location, system } = useAppContext();
   const { mutate } = useMutation({
-    mutationFn: (command: 'pause' | 'resume' | 'discard') => recorder[command](),
+    async mutationFn(command: 'pause' | 'resume' | 'discard') {
+      // A one-time grant expires with the process, so a recovered flight may need the prompt again.
+      if (command === 'resume' && (await location.getPermission()) === 'undetermined') {
+        await location.requestPermission();
+      }
+      await recorder[command]();
+    },
     onSuccess: () => system.playHaptic('impact'),
   });
   return (command: Parameters<typeof mutate>[0], onDone?: () => void) =>

@@ -213,6 +213,13 @@ describe('after the process is killed', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('02:05');
   });
 
+  it('asks for permission again on Resume when a one-time grant has expired', async () => {
+    const { fakes } = await killAfterWalk(120);
+    fakes.location.control.mode = 'ask, then allow';
+    await pressDialogButton('Resume');
+    expect(screen.getByText('Recording')).toBeOnTheScreen();
+  });
+
   it('saves the whole partial flight', async () => {
     const { database } = await killAfterWalk(120);
     await pressDialogButton('Review and save');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { enterText, pickDateTime, pressButton } from '../../../test/actions';
 import { listAllFlights } from '../../../test/flights';
@@ -27,6 +28,20 @@ it('requires a duration', async () => {
   await pressButton('Save flight');
   expect(screen.getByText(/Enter the minutes flown/)).toBeOnTheScreen();
   expect(await listAllFlights(database)).toEqual([]);
+});
+
+it('saves a temperature below zero', async () => {
+  const { database } = await openManualFlight();
+  await enterText('Duration', '40');
+  await enterText('Temperature', '-4');
+  await pressButton('Save flight');
+  expect(await listAllFlights(database)).toMatchObject([{ weatherTempC: -4, weatherSource: 'Manual' }]);
+});
+
+it('gives the temperature a keyboard with a minus sign', async () => {
+  await openManualFlight();
+  const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  expect(screen.getByLabelText('Temperature')).toHaveProp('keyboardType', keyboardType);
 });
 
 it('lists recent quarry before common quarry', async () => {

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { LocationAccess } from '../../../hooks/flights/useLocationAccess';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
 
 const PROBLEMS = {
   denied: {
@@ -47,7 +47,7 @@ export function LocationProblemBanner({ problem }: { problem: LocationProblem })
   });
   return (
     <Banner icon="map-marker-off-outline" title={title} message={message}>
-      <Button isCompact label={actionLabel} onPress={() => openRemedy()} />
+      <Chip isEmphasized label={actionLabel} onPress={() => openRemedy()} />
     </Banner>
   );
 }
