@@ -7,12 +7,15 @@ import { AppText } from '../ui/AppText';
 
 import { BirdPhotoButton } from './BirdPhotoButton';
 
+/** A longer word does not fit beside the photo in the large title size, at 320 dp or with large text. */
+const MAX_LARGE_NAME_LENGTH = 10;
+
 export function BirdProfile({ bird }: { bird: Bird }) {
   return (
     <View style={styles.profile}>
       <BirdPhotoButton bird={bird} size={76} />
       <View style={styles.text}>
-        <AppText role="heading" variant={bird.name.length > 16 ? 'title' : 'largeTitle'}>
+        <AppText role="heading" variant={bird.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'largeTitle'}>
           {bird.name}
         </AppText>
         <AppText variant="detail" color="textSecondary">
