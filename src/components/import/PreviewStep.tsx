@@ -30,7 +30,7 @@ function listCategories({ plan, contents, assignments }: ImportStep<'preview'>) 
     {
       label: UNUSUAL_LABEL,
       count: unusualRows.length,
-      hint: 'These are far from the bird’s other weights in the file. Look for a slip or another unit. They are imported as shown.',
+      hint: 'Far from the bird’s other weights, so check for a slip or another unit. They are imported as shown.',
       list: (
         <PagedList key="unusual" items={unusualRows} renderItem={(item) => <WeightPreview {...item} />} />
       ),
@@ -95,6 +95,11 @@ export function PreviewStep({ step, flow, actions }: StepProps<'preview'>) {
   const unusualCount = categories.find(({ label }) => label === UNUSUAL_LABEL)?.count ?? 0;
   const newRowCount = step.plan.newRows.length;
   const errorCount = step.contents.rowErrors.length;
+  const [warning, secondWarning] = [
+    errorCount > 0 &&
+      `${formatter.formatCount(errorCount, 'row has a problem', 'rows have problems')} and will be left out`,
+    unusualCount > 0 && `${formatter.formatCount(unusualCount, 'weight looks', 'weights look')} unusual`,
+  ].filter((text) => text !== false);
 
   return (
     <StepScreen
@@ -113,14 +118,8 @@ export function PreviewStep({ step, flow, actions }: StepProps<'preview'>) {
       }
     >
       <StepHeading stage="Preview" {...description} />
-      {errorCount > 0 && newRowCount > 0 && (
-        <Banner
-          tone="error"
-          title={`${formatter.formatCount(errorCount, 'row has a problem', 'rows have problems')} and will be left out`}
-        />
-      )}
-      {unusualCount > 0 && (
-        <Banner title={`${formatter.formatCount(unusualCount, 'weight looks', 'weights look')} unusual`} />
+      {warning && newRowCount > 0 && (
+        <Banner tone={errorCount > 0 ? 'error' : 'notice'} title={warning} message={secondWarning} />
       )}
       <ChipRow>
         {categories.map(({ label, count }) => (
