@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 
+import { type Column, type ColumnRole, findColumn, getCell } from './columns';
 import { type Amount, type AmountFormat, parseAmount } from './parseAmount';
 import { type DateOrder, parseDate, type ParsedDate } from './parseDate';
 import { parseResponse } from './parseObservations';
 import { parseTime } from './parseTime';
-import { type Cell, isBlankCell } from './sheet';
+import { type Cell, isBlankCell, type SheetRow } from './sheet';
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -67,4 +68,15 @@ export function memoizeReader<Value>(read: (cell: Cell) => Value): (cell: Cell) 
     if (value === undefined) values.set(cell, (value = read(cell)));
     return value;
   };
+}
+
+/** Applies `read` to a row's cell in the column with `role`, or to '' if there is no such column. */
+export function createColumnReader<Value>(
+  columns: readonly Column[],
+  role: ColumnRole,
+  read: (cell: Cell) => Value,
+) {
+  const column = findColumn(columns, role);
+  const readCell = memoizeReader(read);
+  return (row: SheetRow) => readCell(getCell(row, column));
 }

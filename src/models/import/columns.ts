@@ -1,5 +1,5 @@
 import type { Header } from './parseHeader';
-import type { Cell } from './sheet';
+import type { Cell, SheetRow } from './sheet';
 
 export const ROLE_LABELS = {
   date: 'Date',
@@ -33,6 +33,14 @@ export interface Column {
 }
 
 const REPEATABLE_ROLES: readonly ColumnRole[] = ['birdWeight', 'note', 'ignored'];
+
+export function getCell({ cells }: SheetRow, column: Column | undefined): Cell {
+  return (column && cells[column.index]) ?? '';
+}
+
+export function findColumn(columns: readonly Column[], role: ColumnRole): Column | undefined {
+  return columns.find((column) => column.role === role);
+}
 
 export function hasWeights({ role }: Column): boolean {
   return role === 'weight' || role === 'birdWeight';

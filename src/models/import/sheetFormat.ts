@@ -1,4 +1,4 @@
-import { type Column, hasWeights } from './columns';
+import { type Column, findColumn, hasWeights } from './columns';
 import { type AmountUnit, parseBareNumber } from './parseAmount';
 import { type DateOrder, parseDate } from './parseDate';
 import { type DecimalSeparator, findDecimalSeparator } from './parseNumber';
@@ -9,6 +9,14 @@ export interface FormatAnswers {
   dateOrder?: DateOrder;
   feedUnit?: AmountUnit;
   weightUnit?: AmountUnit;
+}
+
+/** How to read the values that do not describe themselves. */
+export interface SheetFormat {
+  dateOrder: DateOrder;
+  weightUnit: AmountUnit | null;
+  feedUnit: AmountUnit | null;
+  decimalSeparator: DecimalSeparator | null;
 }
 
 export type FormatQuestion = keyof FormatAnswers;
@@ -32,8 +40,8 @@ function getSoleItem<Item>(items: readonly Item[]): Item | null {
 
 /** Accumulates evidence row by row, so that the caller can yield between rows. */
 export function createEvidenceCollector(columns: readonly Column[]) {
-  const dateColumn = columns.find(({ role }) => role === 'date');
-  const unitColumn = columns.find(({ role }) => role === 'unit');
+  const dateColumn = findColumn(columns, 'date');
+  const unitColumn = findColumn(columns, 'unit');
   const hasPoundsColumn = columns.some(({ role }) => role === 'pounds');
   const amountColumns = columns.filter((column) => hasWeights(column) || column.role === 'feed');
 
