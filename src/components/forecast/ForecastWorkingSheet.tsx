@@ -13,7 +13,7 @@ import { Banner } from '../ui/Banner';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 
-import { formatTimePhrase, getLossRatePart, LIMIT_TEXTS } from './forecastText';
+import { describeFullRation, formatTimePhrase, getLossRatePart, LIMIT_TEXTS } from './forecastText';
 
 function WorkingRow({ label, value, isResult }: { label: string; value: string; isResult?: boolean }) {
   const styles = useStyles();
@@ -53,7 +53,7 @@ function PlanWorking({ forecast, plan }: { forecast: Forecast; plan: FeedPlan })
     feed: formatAmount(plan.remainingG),
     fedEnough: 'Fed enough',
     withinError: `${formatAmount(plan.remainingG)}, optional`,
-    fullRation: weighIn.feedG ? 'Top up to a full ration' : 'A full ration',
+    fullRation: describeFullRation(plan, weighIn.feedG),
   };
   return (
     <Section title="Feed plan">

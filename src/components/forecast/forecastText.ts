@@ -85,6 +85,12 @@ export function getLossRatePart(
   return { value: formatDecimal(value, decimalCount), unit: scalarWeightUnit };
 }
 
+/** The instruction for a plan whose advice is `fullRation`. `largestFeedG` includes the logged `feedG`. */
+export function describeFullRation({ largestFeedG }: FeedPlan, feedG: number | null): string {
+  if (!feedG) return 'Feed a full ration';
+  return feedG < largestFeedG ? 'Top up to a full ration' : 'Keep to this full ration';
+}
+
 export function describePlan(plan: FeedPlan, { feedG }: WeighIn, formatter: Formatter): Headline {
   const { formatAmount, formatWeight } = formatter;
   const target = `${formatWeight(plan.targetG)} ${formatTimePhrase(plan.targetAt, formatter)}`;
@@ -109,7 +115,7 @@ export function describePlan(plan: FeedPlan, { feedG }: WeighIn, formatter: Form
       };
     case 'fullRation':
       return {
-        title: `${feedG ? 'Top up to' : 'Feed'} a full ration and weigh again`,
+        title: `${describeFullRation(plan, feedG)} and weigh again`,
         detail:
           `To weigh ${target} would take more than the largest feed on record, ` +
           `${formatAmount(plan.largestFeedG)}.${loggedFeed}`,

@@ -33,6 +33,14 @@ describe('forecast card', () => {
     expect(screen.getByText('An estimate, to weigh 200 g tomorrow at 12:00.')).toBeOnTheScreen();
   });
 
+  it.each([
+    [30, 'Top up to a full ration and weigh again'],
+    [40, 'Keep to this full ration and weigh again'],
+  ])('words a full ration after a logged feed of %d g', async (feedG, expected) => {
+    await openBird(buildLogs(170, feedG));
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   it('shows the loss rate', async () => {
     await openBird();
     expect(screen.getByLabelText('Loss per hour: 1.0 g')).toBeOnTheScreen();
