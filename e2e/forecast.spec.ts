@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { findButton, findText, launchApp, loadSampleData, pressButton } from './actions';
+import { findButton, findText, launchApp, loadSampleData, pressButton, pressKeypadDigits } from './actions';
 import { test } from './fixtures';
 
 test.use({ hasTouch: true });
@@ -12,6 +12,9 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('accepting the feed plan leaves nothing more to feed', async ({ page }) => {
+  await pressButton(page, 'Log weight');
+  await pressKeypadDigits(page, '945');
+  await pressButton(page, 'Save');
   await pressButton(page, 'Add feed');
   await findButton(page, /^Use \d+ g$/).click();
   await pressButton(page, 'Add feed');

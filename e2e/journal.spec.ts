@@ -61,7 +61,7 @@ async function logWeight(page: Page, digits: string) {
 
 async function writeHealthNote(page: Page) {
   await pressButton(page, 'Add health note');
-  await selectOption(page, 'Wellness: 4, Well');
+  await selectOption(page, '4');
   await selectOption(page, 'Plumage: Imping needed');
   await pressButton(page, 'Save');
 }
@@ -84,6 +84,16 @@ test('counts 2 flights, 3 weights and 1 health note, and the Health chip shows o
   }
   await selectOption(page, 'Health');
   await expect(findRows(page)).toHaveText([/Imping needed/]);
+});
+
+test('scrolls back to a missing wellness rating', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await launchApp(page);
+  await addBird(page);
+  await pressButton(page, 'Add health note');
+  await enterText(page, 'Notes', 'Sneezing');
+  await pressButton(page, 'Save');
+  await expect(findText(page, 'Choose a rating.')).toBeInViewport();
 });
 
 test('scrolls through several pages of older entries', async ({ page }) => {

@@ -38,10 +38,7 @@ test('forecast for one season', async ({ page }) => {
   await selectOption(page, 'All');
   await page.getByRole('img', { name: /^Weight chart/ }).click();
   await captureScreen(page, 'forecast-chart-readout');
-  await captureForecastCard(page, 'forecast-plan');
-  await pressButton(page, 'Add feed');
-  await captureScreen(page, 'forecast-offer');
-  await pressButton(page, 'Back');
+  await captureForecastCard(page, 'forecast-plan-within-error');
   await pickDateTime(page, /Forecast time/, '2027-01-15 20:00');
   await pickDateTime(page, /Forecast time/, '2027-01-20 20:00');
   await captureForecastCard(page, 'forecast-plan-time-error');
@@ -50,6 +47,10 @@ test('forecast for one season', async ({ page }) => {
   await captureScreenEnd(page, 'forecast-working-end');
   await pressButton(page, 'Close');
   await captureScreenEnd(page, 'forecast-flying-weight');
+  await logWeight(page, '945');
+  await captureForecastCard(page, 'forecast-plan');
+  await pressButton(page, 'Add feed');
+  await captureScreen(page, 'forecast-offer');
 });
 
 test('forecast safety limits', async ({ page }) => {

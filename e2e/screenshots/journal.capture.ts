@@ -74,13 +74,41 @@ for (const [sampleSetName, suffix] of [
   });
 }
 
+test('journal for a new bird', async ({ page }) => {
+  await launchApp(page);
+  await pressButton(page, 'Add Bird');
+  await enterText(page, 'Name', 'Wisp');
+  await enterText(page, 'Species', 'Merlin');
+  await pressButton(page, 'Save');
+  await selectOption(page, 'Medical card');
+  await captureScreen(page, 'journal-medical-card-empty');
+  await pressButton(page, 'Back');
+  await pressTab(page, 'Journal');
+  await pressButton(page, 'Calendar');
+  await captureScreen(page, 'journal-calendar-empty');
+});
+
+test('journal entry deletion and read failure', async ({ page }) => {
+  await launchApp(page);
+  await loadSampleData(page, 'One season');
+  await pressTab(page, 'Journal');
+  await openFirstEntry(page, 'Weight');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'journal-delete-dialog');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+  await setFakeMode(page, 'Database', 'reads fail');
+  await openFirstEntry(page, 'Weight');
+  await captureScreen(page, 'journal-detail-error');
+});
+
 test('journal health note form', async ({ page }) => {
   await launchApp(page);
   await loadSampleData(page, 'One season');
   await pressButton(page, 'Health Note');
   await pressButton(page, 'Save');
   await captureScreen(page, 'journal-health-form-invalid');
-  await selectOption(page, 'Wellness: 4, Well');
+  await selectOption(page, '4');
   await setFakeMode(page, 'Database', 'writes fail');
   await pressButton(page, 'Save');
   await captureScreen(page, 'journal-health-form-error');
@@ -91,6 +119,10 @@ test('journal reminders', async ({ page }) => {
   await pressTab(page, 'Settings');
   await pressSwitch(page, 'Weight check');
   await captureScreen(page, 'journal-reminders-denied');
+  await setFakeMode(page, 'Notifications', 'scheduling fails');
+  await pressSwitch(page, 'Weight check');
+  await captureScreen(page, 'journal-reminders-error');
+  await page.getByTestId('toast').click();
   await setFakeMode(page, 'Notifications', 'granted');
   await pressSwitch(page, 'Weight check');
   await captureScreen(page, 'journal-reminders-on');

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { saveHealthNote } from '../../database/healthNoteRepository';
 import {
@@ -38,10 +40,15 @@ export function useHealthNoteForm(options: HealthNoteFormOptions) {
     resolver: zodResolver(createHealthNoteFormSchema(options.storedNote)),
   });
   const { dirtyFields } = form.formState;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { submit, saveError } = useFormSubmit({
     form,
-    // The keyboard or a small screen can hide the rating and its error.
-    onInvalid: ({ wellness }) => wellness && showToast('info', 'Rate the bird’s wellness to save'),
+    onInvalid({ notes }) {
+      // The notes field takes focus itself. The other fields that can be invalid are at the top.
+      if (notes) return;
+      Keyboard.dismiss();
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    },
     save: (values) =>
       saveHealthNote(database, {
         ...values,
@@ -67,5 +74,5 @@ export function useHealthNoteForm(options: HealthNoteFormOptions) {
   }
 
   const birdId = useWatch({ control: form.control, name: 'birdId' });
-  return { control: form.control, birdId, selectBird, saveNote, saveError };
+  return { control: form.control, scrollViewRef, birdId, selectBird, saveNote, saveError };
 }

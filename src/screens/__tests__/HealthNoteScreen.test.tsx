@@ -32,7 +32,7 @@ describe('a new note', () => {
     const { listNotes } = await openForm();
     await selectOption('Sable');
     await pickDateTime(/Noted at/, '2026-01-13 17:40');
-    await selectOption('Wellness: 4, Well');
+    await selectOption('4');
     await selectOption('Plumage: Imping needed');
     await selectOption('Molt stage: Late');
     await enterText('Notes', ' Left deck feather ');
@@ -56,9 +56,15 @@ describe('a new note', () => {
     expect(await listNotes()).toEqual([]);
   });
 
+  it('puts the chosen wellness rating into words', async () => {
+    await openForm();
+    await selectOption('2');
+    expect(screen.getByText('Unwell')).toBeOnTheScreen();
+  });
+
   it('refuses a future time', async () => {
     const { listNotes } = await openForm();
-    await selectOption('Wellness: 4, Well');
+    await selectOption('4');
     await pickDateTime(/Noted at/, '2026-01-14 14:11');
     await pressButton('Save');
     expect(screen.getByText(/in the future/)).toBeOnTheScreen();
@@ -84,7 +90,7 @@ describe('a new note', () => {
 
   it('stores one row after a double tap on Save', async () => {
     const { listNotes } = await openForm();
-    await selectOption('Wellness: 4, Well');
+    await selectOption('4');
     const saveButton = screen.getByRole('button', { name: 'Save' });
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
@@ -94,7 +100,7 @@ describe('a new note', () => {
 
   it('keeps its contents when the write fails', async () => {
     const { fakes } = await openForm();
-    await selectOption('Wellness: 4, Well');
+    await selectOption('4');
     await enterText('Notes', 'Sneezing');
     fakes.databaseControl.mode = 'writes fail';
     await pressButton('Save');
@@ -122,7 +128,7 @@ describe('editing', () => {
 
   it('shows the change in Entry Detail', async () => {
     await openEditor(buildHealthNote());
-    await selectOption('Wellness: 2, Unwell');
+    await selectOption('2');
     await pressButton('Save');
     expect(screen.getByText('Wellness, 2 of 5')).toBeOnTheScreen();
   });
@@ -186,7 +192,7 @@ describe('the medical card', () => {
   it('shows a note written from Bird Detail', async () => {
     await openMedicalCard([]);
     await pressButton('Add health note');
-    await selectOption('Wellness: 3, Fair');
+    await selectOption('3');
     await pressButton('Save');
     expect(screen.getByTestId('health-note')).toHaveTextContent(/Fair · 3 of 5/);
   });

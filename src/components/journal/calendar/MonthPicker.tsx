@@ -5,9 +5,8 @@ import { useState } from 'react';
 
 import type { TimeRange } from '../../../database/journal/pageQueries';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { OptionGrid } from '../../form/OptionGrid';
 
-const COLUMN_COUNT = 4;
+import { OptionGrid } from './OptionGrid';
 
 interface MonthPickerProps {
   month: number;
@@ -29,14 +28,12 @@ export function MonthPicker({ month, range, onChange }: MonthPickerProps) {
     <>
       <OptionGrid
         label="Year"
-        columnCount={COLUMN_COUNT}
         options={years.map((value) => ({ value, label: String(value) }))}
         value={selectedYear}
         onChange={setSelectedYear}
       />
       <OptionGrid
         label="Month"
-        columnCount={COLUMN_COUNT}
         options={months.map((value) => ({ value, label: formatShortMonth(value) }))}
         value={month}
         onChange={onChange}
