@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
 
 import type { SqlExecutor } from '../database/connection';
-import { listBirdWeighInsSince } from '../database/forecastQueries';
+import { groupWeighInsSince } from '../database/forecastQueries';
 import { getLocalState, type LocalStateKey, saveLocalState } from '../database/localStateRepository';
 import { findWeightLoss, isWeightLossDismissed, type WeightLoss } from '../models/forecast/weightLoss';
 import { timestampSchema } from '../models/recordFields';
@@ -17,17 +17,24 @@ function getDismissalKey(birdId: string): LocalStateKey<WeightPoint> {
   return { name: `weightLossDismissal:${birdId}`, schema: dismissedWeightSchema };
 }
 
-/** Makes one database call, and a second only for a bird that has lost weight. `today` is local midnight. */
-export async function loadWeightLossNotice(
+/**
+ * Returns the undismissed weight losses by bird id. Makes one database call, and one more for each bird that
+ * has lost weight. `today` is local midnight.
+ */
+export async function loadWeightLossNotices(
   executor: SqlExecutor,
-  birdId: string,
   today: number,
-): Promise<WeightLoss | null> {
+): Promise<Map<string, WeightLoss>> {
   const since = subDays(today, LOOKBACK_DAYS).getTime();
-  const weightLoss = findWeightLoss(await listBirdWeighInsSince(executor, birdId, since));
-  if (weightLoss === null) return null;
-  const dismissedWeight = await getLocalState(executor, getDismissalKey(birdId));
-  return dismissedWeight && isWeightLossDismissed(weightLoss, dismissedWeight) ? null : weightLoss;
+  const notices = new Map<string, WeightLoss>();
+  for (const [birdId, weighIns] of await groupWeighInsSince(executor, since)) {
+    const weightLoss = findWeightLoss(weighIns);
+    if (weightLoss === null) continue;
+    const dismissedWeight = await getLocalState(executor, getDismissalKey(birdId));
+    if (!dismissedWeight || !isWeightLossDismissed(weightLoss, dismissedWeight))
+      notices.set(birdId, weightLoss);
+  }
+  return notices;
 }
 
 export function dismissWeightLossNotice(

@@ -27,6 +27,14 @@ it('names the weight that the bird fell from', async () => {
   expect(screen.getByText(/quick drop from 200 g/)).toBeOnTheScreen();
 });
 
+it('does not compare the weights of different birds', async () => {
+  await renderApp({
+    birds: [buildBird(), buildBird({ id: 'sable', name: 'Sable' })],
+    weightLogs: [{ ...buildWeighIn(-24, 600), birdId: 'sable' }, buildWeighIn(0, 188)],
+  });
+  expect(screen.queryByText(NOTICE)).toBeNull();
+});
+
 it('shows nothing for a loss from last month', async () => {
   await renderWeightLoss(-30 * 24);
   expect(screen.queryByText(NOTICE)).toBeNull();
