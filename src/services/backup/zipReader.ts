@@ -66,15 +66,23 @@ function findEndRecord(reader: FileReader): number {
 }
 
 /** Some tools write ZIP64 records whatever the size of the archive. */
-function readEndRecord(reader: FileReader): { entryCount: number; directoryOffset: number } {
+function readEndRecord(reader: FileReader) {
   const endOffset = findEndRecord(reader);
   const locator = readView(reader, Math.max(0, endOffset - ZIP64_LOCATOR_BYTES), ZIP64_LOCATOR_BYTES);
   if (locator.getUint32(0, true) === ZIP64_LOCATOR_SIGNATURE) {
     const record = readView(reader, getUint64(locator, 8), ZIP64_END_RECORD_BYTES);
-    return { entryCount: getUint64(record, 32), directoryOffset: getUint64(record, 48) };
+    return {
+      entryCount: getUint64(record, 32),
+      directoryBytes: getUint64(record, 40),
+      directoryOffset: getUint64(record, 48),
+    };
   }
   const record = readView(reader, endOffset, END_RECORD_BYTES);
-  return { entryCount: record.getUint16(10, true), directoryOffset: record.getUint32(16, true) };
+  return {
+    entryCount: record.getUint16(10, true),
+    directoryBytes: record.getUint32(12, true),
+    directoryOffset: record.getUint32(16, true),
+  };
 }
 
 /** Returns the values of the ZIP64 field among an entry's extra fields. */
@@ -136,13 +144,17 @@ function readDirectoryEntry(reader: FileReader, offset: number): { entry: ZipEnt
 
 /** Returns the entries by name. */
 export function readDirectory(reader: FileReader): Map<string, ZipEntry> {
-  const { entryCount, directoryOffset } = readEndRecord(reader);
+  const { entryCount, directoryBytes, directoryOffset } = readEndRecord(reader);
   const entries = new Map<string, ZipEntry>();
   let offset = directoryOffset;
   for (let index = 0; index < entryCount; index += 1) {
     const { entry, nextOffset } = readDirectoryEntry(reader, offset);
     entries.set(entry.name, entry);
     offset = nextOffset;
+  }
+  // A damaged count or length would otherwise hide an entry, such as a photo.
+  if (offset !== directoryOffset + directoryBytes) {
+    throw createRefusal('corrupted', `${entryCount} entries do not fill directoryBytes ${directoryBytes}`);
   }
   return entries;
 }

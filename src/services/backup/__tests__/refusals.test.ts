@@ -59,6 +59,14 @@ function flipBits(bytes: Uint8Array, index: number, mask = 1): Uint8Array {
   return bytes.map((byte, byteIndex) => (byteIndex === index ? byte ^ mask : byte));
 }
 
+function buildZipWithUncountedPhoto(): Uint8Array {
+  const { 'photos/a.jpg': photo, ...otherEntries } = unzipSync(zip);
+  const bytes = zipSync({ ...otherEntries, 'photos/a.jpg': photo! });
+  const entryCountIndex = bytes.length - 12;
+  bytes[entryCountIndex] = Object.keys(otherEntries).length;
+  return bytes;
+}
+
 const NO_ROWS = { birds: [], weightLogs: [], healthNotes: [], flights: [], routePoints: [] };
 const NO_TABLES = Object.fromEntries(Object.keys(NO_ROWS).map((tableName) => [tableName, undefined]));
 const MANY_WEIGHT_LOGS = Array.from({ length: 2000 }, () => buildWeightLog());
@@ -85,6 +93,7 @@ it.each<[keyof typeof REFUSAL_MESSAGES, string, () => Uint8Array]>([
   ['corrupted', 'text after the document', () => Uint8Array.of(...json, ...strToU8('x'))],
   ['corrupted', 'invalid UTF-8', () => flipBits(json, Buffer.from(json).indexOf('Kestrel'), 0x80)],
   ['corrupted', 'a photo with a wrong CRC', () => flipBits(zip, Buffer.from(zip).indexOf(PHOTO_TEXT))],
+  ['corrupted', 'an entry count that omits the photo', buildZipWithUncountedPhoto],
   ['corrupted', 'a missing page', () => editZip(zip, (entries) => delete entries['routePoints/0.json'])],
   [
     'corrupted',
