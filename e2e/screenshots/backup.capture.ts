@@ -77,6 +77,7 @@ test('restore', async ({ page }) => {
   });
   await captureScreen(page, 'restore-refused-password');
   await previewFile(page, 'Choose another file', backup);
+  await expect(findText(page, '3 birds in this file')).toBeVisible();
   await captureScreen(page, 'restore-preview');
   await setFakeMode(page, 'Database', 'writes fail');
   await pressButton(page, 'Restore');

@@ -18,7 +18,10 @@ export function AboutScreen() {
           Tiercel
         </AppText>
         <AppText color="textSecondary" isCentered>
-          Falconry Bird Log · Version {system.appVersion}
+          Falconry Bird Log
+        </AppText>
+        <AppText variant="detail" color="textSecondary">
+          Version {system.appVersion}
         </AppText>
       </View>
       <Card label="Your records">

@@ -41,13 +41,13 @@ export function SnapshotSheet({
         />
       }
     >
+      <SaveErrorBanner error={job.error} />
       <AppText color="textSecondary">{description}</AppText>
       {isEmpty ? (
         <Banner title="There is nothing to save yet" message="Add a bird first." />
       ) : (
         rowCounts && <RecordTotals counts={rowCounts} />
       )}
-      <SaveErrorBanner error={job.error} />
     </Sheet>
   );
 }
