@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import {
   enterText,
   findButton,
+  findText,
   launchApp,
   loadSampleData,
   pressButton,
@@ -21,6 +22,7 @@ test('recorded flight', async ({ page }) => {
   await loadSampleData(page, 'One season');
   await pressTab(page, 'Settings');
   await pressSwitch(page, /Auto-fill weather/);
+  await findText(page, /Sends one position/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'flights-settings');
   await pressTab(page, 'Dashboard');
   await pressButton(page, 'Log Flight');
@@ -50,6 +52,8 @@ test('recorded flight', async ({ page }) => {
   await pressButton(page, 'Open Bracken');
   await selectOption(page, 'Flights');
   await captureScreen(page, 'flights-tab');
+  await findText(page, /^Head count$/i).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'flights-tab-totals');
   await captureScreenEnd(page, 'flights-tab-end');
   await page.getByTestId('entry-row').nth(1).click();
   await captureScreen(page, 'flights-detail');
@@ -113,4 +117,12 @@ test('first flight of a new bird', async ({ page }) => {
   await setFakeMode(page, 'Database', 'writes fail');
   await advanceClock(page, 40);
   await captureScreen(page, 'flights-write-error');
+  await setFakeMode(page, 'Database', 'working');
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'flights-discard');
+  await pressButton(page, 'Cancel');
+  await setFakeMode(page, 'Database', 'writes fail');
+  await pressButton(page, 'Save flight');
+  await captureScreen(page, 'flights-review-error');
 });

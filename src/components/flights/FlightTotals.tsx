@@ -7,26 +7,31 @@ import { createStyleHook } from '../../theme/themeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { formatDuration } from '../../utils/duration';
 import { AppText } from '../ui/AppText';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { StatRow } from '../ui/StatRow';
 
 /** The success rate leaves out flights with no recorded outcome, such as training flights. */
 export function FlightTotals({ period, totals }: Pick<BirdFlights, 'period' | 'totals'>) {
+  const styles = useStyles();
   const { formatInteger, formatCount, getDistancePart } = useFormatter();
   const { flightCount, outcomeCount, killCount, durationSec, distanceM } = totals;
   const hasOutcomes = outcomeCount > 0;
   const successRate = hasOutcomes ? `${Math.round((100 * killCount) / outcomeCount)}%` : '–';
+  const stats = [
+    { label: 'Flights', value: formatInteger(flightCount) },
+    { label: 'Success rate', value: successRate },
+    { label: 'Time', value: formatDuration(durationSec) },
+    { label: 'Distance', ...getDistancePart(distanceM) },
+  ];
   return (
     <Card label={period === 'allTime' ? 'All time' : `Season ${formatSeason(period)}`}>
-      <ButtonRow>
-        <StatRow stats={[{ label: 'Flights', value: formatInteger(flightCount) }]} />
-        <StatRow stats={[{ label: 'Success rate', value: successRate }]} />
-      </ButtonRow>
-      <ButtonRow>
-        <StatRow stats={[{ label: 'Time', value: formatDuration(durationSec) }]} />
-        <StatRow stats={[{ label: 'Distance', ...getDistancePart(distanceM) }]} />
-      </ButtonRow>
+      <View style={styles.stats}>
+        {stats.map((stat) => (
+          <View key={stat.label} style={styles.stat}>
+            <StatRow stats={[stat]} />
+          </View>
+        ))}
+      </View>
       <AppText variant="detail" color="textSecondary">
         {hasOutcomes
           ? `${formatCount(killCount, 'kill')} in ${formatCount(outcomeCount, 'flight')} with an outcome.`
@@ -67,6 +72,9 @@ export function HeadCounts({ headCounts }: Pick<BirdFlights, 'headCounts'>) {
 }
 
 const useStyles = createStyleHook((palette) => ({
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.ms },
+  // Two columns, unless a figure is too wide for one.
+  stat: { minWidth: '46%' },
   quarry: { gap: spacing.xs },
   labels: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   name: { flex: 1 },

@@ -2,6 +2,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
 import type { WeightLog } from '../../models/weightLog';
 import { formatDuration } from '../../utils/duration';
+import { preventUnitBreaks } from '../../utils/nonBreakingUnits';
 import { ENTRY_ICONS } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { BandBadge } from '../weight/BandBadge';
@@ -15,7 +16,7 @@ interface FlyingWeightRowProps {
 
 export function FlyingWeightRow({ bird, weightLog: { weightG, loggedAt }, flownAt }: FlyingWeightRowProps) {
   const { formatWeight, formatTime } = useFormatter();
-  const text =
+  const { title, subtitle } =
     flownAt === undefined
       ? { title: formatWeight(weightG), subtitle: `Weighed at ${formatTime(loggedAt)}` }
       : {
@@ -24,7 +25,8 @@ export function FlyingWeightRow({ bird, weightLog: { weightG, loggedAt }, flownA
         };
   return (
     <ListRow
-      {...text}
+      title={preventUnitBreaks(title)}
+      subtitle={preventUnitBreaks(subtitle)}
       icon={ENTRY_ICONS.weight}
       trailing={<BandBadge isShort weightG={weightG} targets={bird} />}
     />

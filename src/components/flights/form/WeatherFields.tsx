@@ -34,14 +34,15 @@ export function WeatherFields({ control, hint }: { control: FlightFormControl; h
         label="Conditions"
         suggestions={WEATHER_CONDITIONS}
       />
+      <TextField
+        control={control}
+        name="weatherTempC"
+        label="Temperature"
+        unit={TEMPERATURE_UNITS[distanceUnit].symbol}
+        keyboardType={SIGNED_KEYBOARD_TYPE}
+        autoCorrect={false}
+      />
       <ButtonRow>
-        <TextField
-          control={control}
-          name="weatherTempC"
-          label="Temperature"
-          unit={TEMPERATURE_UNITS[distanceUnit].symbol}
-          keyboardType={SIGNED_KEYBOARD_TYPE}
-        />
         <TextField
           control={control}
           name="weatherHumidity"
@@ -49,14 +50,14 @@ export function WeatherFields({ control, hint }: { control: FlightFormControl; h
           unit="%"
           keyboardType="number-pad"
         />
+        <TextField
+          control={control}
+          name="weatherWindKph"
+          label="Wind"
+          unit={SPEED_UNITS[distanceUnit].symbol}
+          keyboardType="decimal-pad"
+        />
       </ButtonRow>
-      <TextField
-        control={control}
-        name="weatherWindKph"
-        label="Wind speed"
-        unit={SPEED_UNITS[distanceUnit].symbol}
-        keyboardType="decimal-pad"
-      />
       <ChoiceField
         control={control}
         name="weatherWindDir"

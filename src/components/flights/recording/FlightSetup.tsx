@@ -29,7 +29,7 @@ function CurrentWeightRow({ bird }: { bird: Bird }) {
     <ListRow
       icon={ENTRY_ICONS.weight}
       title="Weigh first"
-      subtitle="No weight in the last 12 hours"
+      subtitle="Not weighed in 12 hours"
       onPress={() => navigation.navigate('LogWeight', { birdId: bird.id })}
     />
   );

@@ -90,6 +90,7 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.sm,
     marginBottom: spacing.lg,
   },
   narrowTime: { fontSize: 46, lineHeight: 58 },
