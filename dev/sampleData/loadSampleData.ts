@@ -26,7 +26,7 @@ const HEALTH_NOTE_INTERVAL_DAYS = 21;
 const ROUTE_HISTORY_DAYS = 120;
 
 /** Inserts a bird with one weight log a day, and flights and health notes at intervals. */
-export async function insertSampleBird(
+async function insertSampleBird(
   executor: SqlExecutor,
   sample: SampleBird,
   birdIndex: number,

@@ -19,7 +19,7 @@ export function defineTable<Row>(name: string, fields: Record<keyof Row & string
   return { name, columns: Object.keys(fields) as (keyof Row & string)[] };
 }
 
-export function convertToSqlValue(value: FieldValue): SqlValue {
+function convertToSqlValue(value: FieldValue): SqlValue {
   return typeof value === 'boolean' ? Number(value) : value;
 }
 

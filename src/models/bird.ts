@@ -64,4 +64,3 @@ export const archiveFormSchema = z.object({
 });
 
 export type Bird = z.infer<typeof birdSchema>;
-export type ArchiveReason = (typeof ARCHIVE_REASONS)[number];

@@ -8,7 +8,7 @@ export const GRAMS_PER_UNIT = { g: 1, oz: GRAMS_PER_OUNCE } as const;
 export const METRES_PER_UNIT: Record<DistanceUnit, number> = { km: 1000, mi: METRES_PER_MILE };
 
 /** A weight unit that is one number, unlike lb + oz. */
-export type ScalarWeightUnit = keyof typeof GRAMS_PER_UNIT;
+type ScalarWeightUnit = keyof typeof GRAMS_PER_UNIT;
 
 /** Returns the unit of feeds, differences and chart axes. */
 export function getScalarWeightUnit(weightUnit: WeightUnit): ScalarWeightUnit {
