@@ -12,13 +12,13 @@ import { createNodePickedFile } from '../node/nodePickedFile';
 import { runCommand } from './runCommand';
 
 const USAGE =
-  'Usage: inspect-import FILE [--weight-unit g|oz] [--feed-unit g|oz] [--date-order dmy|mdy] [--sheet NAME]';
+  'Usage: inspect-import FILE [--weight-unit g|oz] [--feed-unit g|oz] [--date-order dmy|mdy|ymd] [--sheet NAME]';
 
 const unitSchema = z.enum(['g', 'kg', 'oz', 'lb']).optional();
 const optionsSchema = z.object({
   'weight-unit': unitSchema,
   'feed-unit': unitSchema,
-  'date-order': z.enum(DATE_ORDERS).optional(),
+  'date-order': z.enum([...DATE_ORDERS, 'ymd']).optional(),
   sheet: z.string().optional(),
 });
 

@@ -57,6 +57,15 @@ export function QuestionsStep({ step, flow, actions }: StepProps<'questions'>) {
     return { value, label: dateText ?? orderLabel };
   }
 
+  function listDateOptions(cell: Cell): Option<DateOrder>[] {
+    const options = [
+      createDateOption(cell, 'dmy', 'Day first'),
+      createDateOption(cell, 'mdy', 'Month first'),
+    ];
+    const mayStartWithYear = parseDate(cell, 'mdy') === null && parseDate(cell, 'ymd') !== null;
+    return mayStartWithYear ? [...options, createDateOption(cell, 'ymd', 'Year first')] : options;
+  }
+
   return (
     <StepScreen
       flow={flow}
@@ -78,10 +87,7 @@ export function QuestionsStep({ step, flow, actions }: StepProps<'questions'>) {
         <Question
           label="Dates"
           question={`How should ${ambiguousCells.dateOrder} be read?`}
-          options={[
-            createDateOption(ambiguousCells.dateOrder, 'dmy', 'Day first'),
-            createDateOption(ambiguousCells.dateOrder, 'mdy', 'Month first'),
-          ]}
+          options={listDateOptions(ambiguousCells.dateOrder)}
           answer={answers.dateOrder}
           onAnswer={(dateOrder) => setAnswer({ dateOrder })}
         />

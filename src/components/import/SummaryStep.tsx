@@ -47,7 +47,7 @@ export function SummaryStep({ step, flow, actions }: StepProps<'summary'>) {
       <EmptyState
         icon="check"
         title={`${formatCount(newRows.length, 'weight')} imported`}
-        message="Your Journal and charts are up to date."
+        message="Your Journal is up to date."
       />
       <Card isList>
         {countRowsByBird(newRows).map(([bird, rowCount]) => (

@@ -2,7 +2,7 @@ import { convertDayFraction, parseTime, SECONDS_PER_DAY } from './parseTime';
 import { type Cell, normalizeCell } from './sheet';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
-/** Only a column's title gives 'ymd', which is for a two-digit year: "26-10-13". */
+/** 'ymd' is for a two-digit year: "26-10-13". */
 export type DateOrder = (typeof DATE_ORDERS)[number] | 'ymd';
 
 export interface ParsedDate {

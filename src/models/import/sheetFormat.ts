@@ -1,6 +1,6 @@
 import { type Column, findColumn, hasWeights } from './columns';
 import { type AmountUnit, parseBareNumber } from './parseAmount';
-import { type DateOrder, parseDate } from './parseDate';
+import { type DateOrder, parseDate, type ParsedDate } from './parseDate';
 import { type DecimalSeparator, findDecimalSeparator } from './parseNumber';
 import { type Cell, isBlankCell, type SheetRow } from './sheet';
 
@@ -33,9 +33,16 @@ export interface FormatEvidence {
 
 /** A date that starts with its year has no order to settle. */
 const YEAR_FIRST_PATTERN = /^\d{4}/;
+const SHORT_DATE_PATTERN = /^\d\d\D\d\d\D\d\d(?!\d)/;
 
 function getSoleItem<Item>(items: readonly Item[]): Item | null {
   return items.length === 1 ? (items[0] ?? null) : null;
+}
+
+/** Read with the day first, "24-10-13", "24-10-14" and so on are one day of the month in successive years. */
+function mayStartWithYear(dayFirstDates: readonly ParsedDate[]): boolean {
+  const countDistinct = (field: 'day' | 'year') => new Set(dayFirstDates.map((date) => date[field])).size;
+  return countDistinct('year') > countDistinct('day');
 }
 
 /** Accumulates evidence row by row, so that the caller can yield between rows. */
@@ -46,6 +53,7 @@ export function createEvidenceCollector(columns: readonly Column[]) {
   const amountColumns = columns.filter((column) => hasWeights(column) || column.role === 'feed');
 
   const inspectedDates = new Set<Cell>();
+  const shortDayFirstDates: ParsedDate[] = [];
   const cellsByProvenOrder = new Map<DateOrder, Cell>();
   const decimalSeparators = new Set<DecimalSeparator>();
   const ambiguousCells: FormatEvidence['ambiguousCells'] = {};
@@ -56,8 +64,10 @@ export function createEvidenceCollector(columns: readonly Column[]) {
     const dayFirst = parseDate(cell, 'dmy');
     const monthFirst = parseDate(cell, 'mdy');
     if (dayFirst?.month === monthFirst?.month) return;
+    if (dayFirst && SHORT_DATE_PATTERN.test(String(cell))) shortDayFirstDates.push(dayFirst);
+    const order = dayFirst ? 'dmy' : 'mdy';
     if (dayFirst && monthFirst) ambiguousCells.dateOrder ??= cell;
-    else cellsByProvenOrder.set(dayFirst ? 'dmy' : 'mdy', cell);
+    else if (!cellsByProvenOrder.has(order)) cellsByProvenOrder.set(order, cell);
   }
 
   function inspectAmount(cell: Cell, question: FormatQuestion, hasUnit: boolean) {
@@ -81,8 +91,9 @@ export function createEvidenceCollector(columns: readonly Column[]) {
     const provenOrders = [...cellsByProvenOrder.keys()];
     const titledOrder = dateColumn?.header.dateOrder ?? null;
     // A date with a two-digit year first is valid in another order too, so it proves nothing.
-    const dateOrder =
-      provenOrders.length === 0 || titledOrder === 'ymd' ? titledOrder : getSoleItem(provenOrders);
+    const provesNothing =
+      provenOrders.length === 0 || titledOrder === 'ymd' || mayStartWithYear(shortDayFirstDates);
+    const dateOrder = provesNothing ? titledOrder : getSoleItem(provenOrders);
     // Dates in both orders settle nothing, even if none of them is ambiguous by itself.
     const ambiguousDate = ambiguousCells.dateOrder ?? cellsByProvenOrder.get('dmy');
     return {

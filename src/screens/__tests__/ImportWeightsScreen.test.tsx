@@ -123,6 +123,14 @@ describe('columns and questions', () => {
     ]);
   });
 
+  it('offers to read a two-digit year first', async () => {
+    await openFile(createCsvFile(HEADER, '24-10-13,Kestrel A,198', '24-10-14,Kestrel A,201'));
+    await pressButton('Continue');
+    await selectOption(/^13 Oct 2024/);
+    await continueToPreview();
+    expect(screen.getByText('From 13 Oct 2024 to 14 Oct 2024.')).toBeOnTheScreen();
+  });
+
   it('goes back one step at a time', async () => {
     await openFile(KESTREL_FILE);
     await continueToPreview();

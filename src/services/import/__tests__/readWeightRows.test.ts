@@ -39,6 +39,8 @@ describe('requiredOptions', () => {
     [['dateOrder'], 'Date,Weight (g)', '03.04.2026,948'],
     [['dateOrder'], 'Date,Weight (g)', '13/04/2026,948\n04/14/2026,948'],
     [['dateOrder'], 'Date,Weight (g)', '03/04/2026,948\n31/02/2026,948'],
+    [['dateOrder'], 'Date,Weight (g)', '24-10-13,948\n24-10-14,946'],
+    [[], 'Date,Weight (g)', '30-12-24,948\n13-01-25,946'],
     [['feedUnit'], 'Date,Weight (g),Feed', '2026-01-13,948,70'],
     [['weightUnit'], 'Date,Weight', '2026-01-13,2lb 1oz\n2026-01-14,33'],
     [['weightUnit'], 'Date,Weight (lb oz)', '2026-01-13,2.1'],
