@@ -37,7 +37,7 @@ test('a recorded walk of 500 m reaches the journal without its paused time', asy
   await pressButton(page, 'Stop');
   await saveAndOpenJournal(page);
   // The clock also runs between the steps, so the walk is some seconds longer.
-  await expect(page.getByTestId('entry-row').first()).toContainText(/0\.(4[7-9]|5[0-5]) km · 7 min/);
+  await expect(page.getByTestId('entry-row').first()).toContainText(/0\.(4[7-9]|5[0-5])\skm · 7\smin/);
 });
 
 test('with location denied, only manual entry is offered, and it saves', async ({ page }) => {
@@ -76,5 +76,5 @@ test('a flight survives a reload while recording', async ({ page }) => {
   await page.reload();
   await pressButton(page, 'Review and save');
   await saveAndOpenJournal(page);
-  await expect(page.getByTestId('entry-row').first()).toContainText(/0\.1[4-8] km · 2 min/);
+  await expect(page.getByTestId('entry-row').first()).toContainText(/0\.1[4-8]\skm · 2\smin/);
 });
