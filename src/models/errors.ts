@@ -17,5 +17,5 @@ export function getUserMessage(error: unknown): string {
   const message = error instanceof Error ? error.message : String(error);
   if (STORAGE_FULL_PATTERN.test(message))
     return 'This phone is out of storage. Free some space and try again.';
-  return `Something went wrong. Try again. (${message})`;
+  return `Something went wrong (${message}).`;
 }

@@ -22,7 +22,7 @@ export function BirdProfile({ bird }: { bird: Bird }) {
           {joinDetails([bird.species, bird.sex === 'Unknown' ? 'Sex unknown' : bird.sex, bird.hatchYear])}
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          {joinDetails([bird.status, bird.trainingStage, bird.ringId && `Ring ${bird.ringId}`])}
+          {joinDetails([bird.status, bird.trainingStage, bird.ringId && `Ring\u00a0${bird.ringId}`])}
         </AppText>
       </View>
     </View>

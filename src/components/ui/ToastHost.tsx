@@ -34,9 +34,11 @@ function ToastCard({ text1, text2, props, isVisible, hide }: ToastConfigParams<{
     >
       <Icon name={icon} size={28} color={color} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{text1}</AppText>
+        <AppText variant="bodyStrong" isCompact>
+          {text1}
+        </AppText>
         {text2 ? (
-          <AppText variant="detail" color="textSecondary">
+          <AppText variant="detail" color="textSecondary" isCompact>
             {text2}
           </AppText>
         ) : null}
@@ -57,7 +59,7 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : SLIDE_MS }}
-      topOffset={useSafeAreaInsets().top + spacing.sm}
+      topOffset={useSafeAreaInsets().top}
     />
   );
 }
@@ -70,7 +72,8 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'center',
     gap: spacing.ms,
     marginHorizontal: spacing.md,
-    padding: spacing.ms,
+    paddingHorizontal: spacing.ms,
+    paddingVertical: 6,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: palette.border,
