@@ -17,10 +17,3 @@ export function listBirdsWithLastWeight(executor: SqlExecutor): Promise<BirdWith
      ORDER BY birds.name COLLATE NOCASE, birds.createdAt`,
   );
 }
-
-export function listWeighInsSince(executor: SqlExecutor, since: number) {
-  return executor.getAll<{ birdId: string; loggedAt: number }>(
-    'SELECT birdId, loggedAt FROM weightLogs WHERE loggedAt >= ?',
-    [since],
-  );
-}

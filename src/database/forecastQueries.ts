@@ -1,5 +1,5 @@
 import type { IdentifiedWeighIn } from '../models/forecast/forecast';
-import type { Kill, WeighIn } from '../models/forecast/history';
+import type { Kill } from '../models/forecast/history';
 
 import type { SqlExecutor } from './connection';
 
@@ -17,22 +17,6 @@ export function listBirdWeighInsSince(
      WHERE birdId = ? AND loggedAt >= ? ORDER BY loggedAt, rowid`,
     [birdId, since],
   );
-}
-
-/** Returns every bird's weigh-ins by bird id, oldest first. */
-export async function groupWeighInsSince(
-  executor: SqlExecutor,
-  since: number,
-): Promise<Map<string, WeighIn[]>> {
-  const rows = await executor.getAll<WeighIn & { birdId: string }>(
-    'SELECT birdId, loggedAt, weightG, feedG FROM weightLogs WHERE loggedAt >= ? ORDER BY loggedAt, rowid',
-    [since],
-  );
-  const weighInsByBirdId = new Map<string, WeighIn[]>();
-  for (const { birdId, ...weighIn } of rows) {
-    weighInsByBirdId.set(birdId, [...(weighInsByBirdId.get(birdId) ?? []), weighIn]);
-  }
-  return weighInsByBirdId;
 }
 
 export function listKillsSince(executor: SqlExecutor, birdId: string, since: number): Promise<Kill[]> {

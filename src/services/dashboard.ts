@@ -3,11 +3,8 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 
 import { countArchivedBirds } from '../database/birdRepository';
 import type { SqlExecutor } from '../database/connection';
-import {
-  type BirdWithLastWeight,
-  listBirdsWithLastWeight,
-  listWeighInsSince,
-} from '../database/dashboardQueries';
+import { type BirdWithLastWeight, listBirdsWithLastWeight } from '../database/dashboardQueries';
+import { listWeightLogsSince } from '../database/weightLogRepository';
 import type { DeviceLocale } from '../models/locale';
 
 export interface WeekDay {
@@ -33,7 +30,7 @@ export async function loadDashboard(
 ): Promise<Dashboard> {
   const weekStart = startOfWeek(today, { weekStartsOn }).getTime();
   const birds = await listBirdsWithLastWeight(executor);
-  const weighIns = await listWeighInsSince(executor, weekStart);
+  const weighIns = await listWeightLogsSince(executor, weekStart);
 
   const week = Array.from({ length: 7 }, (_, dayIndex): WeekDay => {
     const start = addDays(weekStart, dayIndex).getTime();

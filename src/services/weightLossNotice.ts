@@ -2,8 +2,8 @@ import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
 
 import type { SqlExecutor } from '../database/connection';
-import { groupWeighInsSince } from '../database/forecastQueries';
 import { getLocalState, type LocalStateKey, saveLocalState } from '../database/localStateRepository';
+import { listWeightLogsSince } from '../database/weightLogRepository';
 import { findWeightLoss, isWeightLossDismissed, type WeightLoss } from '../models/forecast/weightLoss';
 import { timestampSchema } from '../models/recordFields';
 import type { WeightPoint } from '../models/weightHistory';
@@ -27,8 +27,9 @@ export async function loadWeightLossNotices(
 ): Promise<Map<string, WeightLoss>> {
   const since = subDays(today, LOOKBACK_DAYS).getTime();
   const notices = new Map<string, WeightLoss>();
-  for (const [birdId, weighIns] of await groupWeighInsSince(executor, since)) {
-    const weightLoss = findWeightLoss(weighIns);
+  const weighIns = (await listWeightLogsSince(executor, since)).reverse();
+  for (const birdId of new Set(weighIns.map((weighIn) => weighIn.birdId))) {
+    const weightLoss = findWeightLoss(weighIns.filter((weighIn) => weighIn.birdId === birdId));
     if (weightLoss === null) continue;
     const dismissedWeight = await getLocalState(executor, getDismissalKey(birdId));
     if (!dismissedWeight || !isWeightLossDismissed(weightLoss, dismissedWeight))
