@@ -1,4 +1,4 @@
-import { useFlyingWeight } from '../../hooks/flights/useFlights';
+import { useWeighInBeforeFlight } from '../../hooks/flights/useFlights';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Bird } from '../../models/bird';
 import type { Flight } from '../../models/flight';
@@ -28,7 +28,7 @@ function QuarryRow({ quarryType, success }: Flight) {
 /** A card of a flight's quarry and weather, and the weight that the bird flew at. */
 export function FlightFacts({ flight, bird }: { flight: Flight; bird: Bird }) {
   const formatter = useFormatter();
-  const { data: weightLog } = useFlyingWeight(bird.id, flight.startedAt);
+  const { data: weightLog } = useWeighInBeforeFlight(bird.id, flight.startedAt);
   const [weatherTitle = 'Not recorded', weatherDetail = 'Weather'] = formatWeather(flight, formatter);
   return (
     <Card isList>

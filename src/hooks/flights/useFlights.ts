@@ -49,10 +49,10 @@ export function useFlyableBirds(requestedBirdId: string | undefined) {
 }
 
 /** The bird's last weigh-in in the 12 hours before `flownAt`, or null. */
-export function useFlyingWeight(birdId: string, flownAt: number | 'now') {
+export function useWeighInBeforeFlight(birdId: string, flownAt: number | 'now') {
   const { database } = useAppContext();
   return useQuery({
-    queryKey: ['flyingWeight', birdId, flownAt],
+    queryKey: ['weighInBeforeFlight', birdId, flownAt],
     async queryFn() {
       const until = flownAt === 'now' ? Date.now() : flownAt;
       const [weightLog] = await listLatestWeightLogs(database, birdId, 1, until);

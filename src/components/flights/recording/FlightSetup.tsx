@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFlyingWeight } from '../../../hooks/flights/useFlights';
+import { useWeighInBeforeFlight } from '../../../hooks/flights/useFlights';
 import type { LocationAccess } from '../../../hooks/flights/useLocationAccess';
 import { useRecorder } from '../../../hooks/flights/useRecorder';
 import { useAppContext } from '../../../hooks/useAppContext';
@@ -23,7 +23,7 @@ import { getLocationProblem, LocationProblemBanner } from './LocationProblemBann
 
 function CurrentWeightRow({ bird }: { bird: Bird }) {
   const navigation = useNavigation();
-  const { data: weightLog } = useFlyingWeight(bird.id, 'now');
+  const { data: weightLog } = useWeighInBeforeFlight(bird.id, 'now');
   if (weightLog) return <FlyingWeightRow bird={bird} weightLog={weightLog} />;
   return (
     <ListRow
