@@ -9,7 +9,7 @@ import { saveSettings } from '../src/database/settingsRepository';
 import { insertRows } from '../src/database/table';
 import { WEIGHT_LOG_TABLE } from '../src/database/weightLogRepository';
 import type { Bird } from '../src/models/bird';
-import type { Flight, RoutePoint } from '../src/models/flight';
+import { createEmptyFlight, type Flight, type RoutePoint } from '../src/models/flight';
 import type { HealthNote } from '../src/models/healthNote';
 import { DEFAULT_SETTINGS, type Settings } from '../src/models/settings';
 import type { WeightLog } from '../src/models/weightLog';
@@ -74,23 +74,10 @@ export function buildHealthNote(overrides: Partial<HealthNote> = {}): HealthNote
 export function buildFlight(overrides: Partial<Flight> = {}): Flight {
   const { startedAt = DEFAULT_TIMESTAMP, durationSec = 600 } = overrides;
   return {
-    id: randomUUID(),
-    birdId: BIRD_ID,
-    startedAt,
+    ...createEmptyFlight({ id: randomUUID(), birdId: BIRD_ID, startedAt, source: 'Manual' }),
     endedAt: startedAt + durationSec * 1000,
     durationSec,
     distanceM: 500,
-    source: 'Manual',
-    weatherTempC: null,
-    weatherWindKph: null,
-    weatherWindDir: null,
-    weatherCondition: null,
-    weatherHumidity: null,
-    weatherSource: 'None',
-    quarryType: null,
-    success: null,
-    notes: null,
-    state: 'Saved',
     updatedAt: DEFAULT_TIMESTAMP,
     ...overrides,
   };
