@@ -6,6 +6,7 @@ import { UserFacingError } from '../models/errors';
 export type ProgressListener = (fraction: number) => void;
 
 const MAX_BLOCKING_MS = 50;
+const PAGE_SIZE = 1000;
 
 /**
  * Returns a function for a job to await after each page. It reports progress and yields to the event loop,
@@ -19,6 +20,19 @@ export function createProgressReporter(onProgress?: ProgressListener): (fraction
     await new Promise((resolve) => setTimeout(resolve, 0));
     lastYieldAt = performance.now();
   };
+}
+
+/** Passes `items` to `handlePage` a page at a time, and lets the screen render between pages. */
+export async function forEachPage<Item>(
+  items: readonly Item[],
+  handlePage: (page: Item[], startIndex: number) => unknown,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const reportProgress = createProgressReporter(onProgress);
+  for (let startIndex = 0; startIndex < items.length; startIndex += PAGE_SIZE) {
+    await handlePage(items.slice(startIndex, startIndex + PAGE_SIZE), startIndex);
+    await reportProgress(startIndex / items.length);
+  }
 }
 
 /** A bulk job holds the only connection, which would delay the commit of route points. */

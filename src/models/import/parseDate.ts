@@ -1,3 +1,5 @@
+import { SERIAL_EPOCH } from '../serialDate';
+
 import { convertDayFraction, parseTime, SECONDS_PER_DAY } from './parseTime';
 import { type Cell, normalizeCell } from './sheet';
 
@@ -45,7 +47,6 @@ const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[.,]0+|[t ](.+))?$/;
 const SERIAL_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
 const ZONE_PATTERN = /^(.*:.*?) ?(?:z|utc|gmt|(?:utc|gmt)?([+-])(1[0-4]|0?\d):?([0-5]\d)?)$/;
 
-const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const CENTURY_PIVOT_YEAR = 50;
 
 /** Accepts a number, or any prefix of a name that fits one month only. Returns NaN otherwise. */

@@ -1,6 +1,7 @@
 import type { FileWriter } from '../../device/files';
+import { SERIAL_EPOCH } from '../../models/serialDate';
 import { createZipWriter } from '../backup/zipWriter';
-import { forEachPage } from '../import/forEachPage';
+import { forEachPage } from '../bulkJob';
 
 import type { CellType, CellValue, ColumnFormat } from './exportColumns';
 import {
@@ -19,8 +20,6 @@ import {
 
 const DAY_MS = 86_400_000;
 const MINUTES_PER_DAY = 1440;
-/** Day 0 of a spreadsheet's serial dates. */
-const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 
 /** A spreadsheet has no time zones, so a date or time is stored as it reads on the local clock. */
 function convertToCellNumber(value: number, type: CellType): number {

@@ -5,9 +5,9 @@ import { listRoutePoints } from '../../database/routePointRepository';
 import type { ExportedFile } from '../../device/files';
 import { UserFacingError } from '../../models/errors';
 import type { Flight } from '../../models/flight';
+import { forEachPage } from '../bulkJob';
 import type { AppContext } from '../dependencies';
 import { createExportFileName, writeExportFile } from '../exportFile';
-import { forEachPage } from '../import/forEachPage';
 
 import { formatGpxHeader, formatGpxPoints, GPX_FOOTER } from './formatGpx';
 

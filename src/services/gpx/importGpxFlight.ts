@@ -5,8 +5,7 @@ import { insertRoutePoints } from '../../database/routePointRepository';
 import { UserFacingError } from '../../models/errors';
 import type { Flight } from '../../models/flight';
 import type { TrackPoint } from '../../models/gpxTrack';
-import { assertNoFlightInProgress, type ProgressListener } from '../bulkJob';
-import { forEachPage } from '../import/forEachPage';
+import { assertNoFlightInProgress, forEachPage, type ProgressListener } from '../bulkJob';
 
 /** Saves the flight with every point, unfiltered, in one transaction. Refuses a duplicate. */
 export function importGpxFlight(

@@ -11,10 +11,13 @@ import type { Bird } from '../../models/bird';
 import { findDuplicates } from '../../models/import/findDuplicates';
 import { getNameKey, type WeightRow } from '../../models/import/weightRow';
 import type { WeightLog } from '../../models/weightLog';
-import { assertNoFlightInProgress, createProgressReporter, type ProgressListener } from '../bulkJob';
+import {
+  assertNoFlightInProgress,
+  createProgressReporter,
+  forEachPage,
+  type ProgressListener,
+} from '../bulkJob';
 import type { AppContext } from '../dependencies';
-
-import { forEachPage } from './forEachPage';
 
 /** Rows and the bird that they go to. A bird that is not stored yet is created by the import. */
 export interface Assignment {

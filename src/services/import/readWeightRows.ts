@@ -12,9 +12,8 @@ import {
 } from '../../models/import/sheetFormat';
 import { createStructureValidator, isRepeatedHeader } from '../../models/import/tableStructure';
 import type { RowError, WeightRow } from '../../models/import/weightRow';
-import type { ProgressListener } from '../bulkJob';
+import { forEachPage, type ProgressListener } from '../bulkJob';
 
-import { forEachPage } from './forEachPage';
 import { assertRowCount } from './limits';
 
 export interface SheetContents {

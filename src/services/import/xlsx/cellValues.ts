@@ -1,6 +1,7 @@
 import { UNITS_BY_WORD } from '../../../models/import/parseAmount';
 import { SECONDS_PER_DAY } from '../../../models/import/parseTime';
 import type { Cell } from '../../../models/import/sheet';
+import { SERIAL_EPOCH } from '../../../models/serialDate';
 
 /** What a number format adds to a cell's value. */
 export interface CellStyle {
@@ -29,8 +30,7 @@ const FORMAT_LITERAL_PATTERN = /"[^"]*"|[\\_*].|\[[^\]]*\]|\.0+/g;
 /** One number, then one word. A comma after the digits would display the value divided by 1,000. */
 const UNIT_FORMAT_PATTERN = /^(?:general|[#0?,./ ]*[#0?](?:\/\d+)?) *([a-z]+)\.? *(?:;|$)/;
 
-const EPOCH_1900 = Date.UTC(1899, 11, 30);
-const EPOCH_1904 = Date.UTC(1904, 0, 1);
+const SERIAL_EPOCH_1904 = Date.UTC(1904, 0, 1);
 /** 31 December 9999. */
 const MAX_SERIAL = 2_958_465;
 /** Excel keeps 15 significant digits; the rest is binary noise. */
@@ -56,7 +56,7 @@ export function decodeXlsxText(text: string): string {
 /** Returns "2026-10-13 14:10", "2026-10-13" for midnight, or "14:10" for a serial number below 1. */
 function formatSerialDate(serial: number, uses1904Dates: boolean): string {
   const offsetMs = Math.round(serial * SECONDS_PER_DAY) * 1000;
-  const isoText = new Date((uses1904Dates ? EPOCH_1904 : EPOCH_1900) + offsetMs).toISOString();
+  const isoText = new Date((uses1904Dates ? SERIAL_EPOCH_1904 : SERIAL_EPOCH) + offsetMs).toISOString();
   const timeText = isoText.slice(11, 19).replace(/:00$/, '');
   if (serial < 1) return timeText;
   return timeText === '00:00' ? isoText.slice(0, 10) : `${isoText.slice(0, 10)} ${timeText}`;
